@@ -1,0 +1,8 @@
+import AsyncStorage, { type AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  'getItem' | 'setItem' | 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
+>;
+
+export const asyncStorage: KeyValueStorage = AsyncStorage;
