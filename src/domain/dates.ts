@@ -47,6 +47,12 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
+/** Moves `dayNumber` by calendar years. February 29 becomes March 1 in a common year. */
+export function addYearsToDayNumber(dayNumber: number, yearCount: number): number {
+  const date = new Date(dayNumber * MS_PER_DAY);
+  return date.setUTCFullYear(date.getUTCFullYear() + yearCount) / MS_PER_DAY;
+}
+
 export function isValidDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) return false;
   const dayNumber = toDayNumber(text);
