@@ -2,6 +2,9 @@ const path = require('node:path');
 
 const expoPreset = require('jest-expo/jest-preset');
 
+// Expected dates and times in tests are in this zone.
+process.env.TZ ??= 'America/Toronto';
+
 /** Packages whose React Native entry point is an ES module or untranspiled source. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@?expo',
