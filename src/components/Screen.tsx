@@ -1,0 +1,104 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTROL_HEIGHT, FLOATING_SHADOW, spacing, useAppTheme } from '@/theme';
+
+import { Button, type ButtonProps } from './Button';
+import { GradientBackground } from './GradientBackground';
+import { ToastView } from './ToastView';
+
+/** The bottom padding that lets a list scroll clear of the floating button. */
+export const FLOATING_BUTTON_CLEARANCE = CONTROL_HEIGHT + 2 * spacing.xl;
+
+/** Keeps the error line under a focused field visible above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface ScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Pinned to the bottom, above the keyboard. A toast never covers it. */
+  footer?: ReactNode;
+  floatingButton?: Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'isLoading'>;
+  /** False when `children` scroll by themselves, as a list does. They then get no padding. */
+  isScrollable?: boolean;
+  hasGradient?: boolean;
+}
+
+/** Owns the safe area, keyboard, scrolling and toast of a screen. */
+export function Screen({
+  children,
+  header,
+  footer,
+  floatingButton,
+  isScrollable = true,
+  hasGradient = false,
+}: ScreenProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const keyboardOffset = { opened: bottomInset };
+  const background = { backgroundColor: colors.background };
+
+  return (
+    <View style={[styles.fill, background, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+      {hasGradient && <GradientBackground style={StyleSheet.absoluteFill} />}
+      {header}
+      <View style={styles.fill}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, floatingButton && styles.buttonClearance]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+        <KeyboardStickyView offset={keyboardOffset} style={styles.overlay}>
+          <ToastView />
+          {floatingButton && <Button {...floatingButton} style={styles.floatingButton} />}
+        </KeyboardStickyView>
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={keyboardOffset}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, !hasGradient && background, isAboveTabBar && styles.tabFooter]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  buttonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.md,
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  floatingButton: { boxShadow: FLOATING_SHADOW },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tabFooter: { paddingBottom: 0 },
+});

@@ -1,0 +1,55 @@
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { CurrentToastContext, useToast } from '@/hooks/useToast';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { ScalePressable } from './ScalePressable';
+
+export function ToastView() {
+  const { colors } = useAppTheme();
+  const toast = use(CurrentToastContext);
+  const showToast = useToast();
+  if (!toast) return null;
+
+  const { message, action } = toast;
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
+    >
+      <AppText color="inverseOnSurface" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <ScalePressable
+          onPress={() => {
+            showToast(null);
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText variant="labelLarge" color="inversePrimary">
+            {action.label}
+          </AppText>
+        </ScalePressable>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+    borderRadius: radii.large,
+  },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+});

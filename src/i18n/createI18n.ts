@@ -1,0 +1,15 @@
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from './en';
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would show entities to the user.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,75 @@
+export const common = {
+  appName: 'Border Day Counter',
+  estimateOnly: 'Estimate only — verify with official sources.',
+  officialGuidance: 'Official guidance',
+  officialGuidanceUrl:
+    'https://www.canada.ca/en/immigration-refugees-citizenship/services/canadian-citizenship/adult-minor/who.html',
+  linkFailed: 'Couldn’t open the link.',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  clearSearch: 'Clear search',
+  optionalLabel: '{{label}} (optional)',
+  datePlaceholder: 'YYYY-MM-DD',
+  timePlaceholder: 'HH:MM',
+  pickDate: 'Pick from calendar: {{label}}',
+  pickTime: 'Pick from clock: {{label}}',
+  number: '{{value, number}}',
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
+  daysAbsent_one: '{{count, number}} day absent',
+  daysAbsent_other: '{{count, number}} days absent',
+  daysAbsentUnit_one: 'day absent',
+  daysAbsentUnit_other: 'days absent',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};
+
+export const tabs = {
+  Home: 'Home',
+  Trips: 'Trips',
+  Simulator: 'Simulator',
+  Documents: 'Documents',
+  More: 'More',
+};
+
+/** Moment patterns. */
+export const formats = {
+  momentLocale: 'en',
+  date: 'MMM D, YYYY',
+  longDate: 'dddd, MMMM D, YYYY',
+  dayAndMonth: 'MMM D',
+  month: 'MMMM YYYY',
+  shortMonth: 'MMM',
+  morningTime: 'h:mm [a.m.]',
+  afternoonTime: 'h:mm [p.m.]',
+  sameMonthRangeStart: 'MMM D',
+  sameMonthRangeEnd: 'D',
+  sameMonthRangeEndWithYear: 'D, YYYY',
+};
+
+export const validation = {
+  dateRequired: 'Enter a date.',
+  dateInvalid: 'Enter a real date as year-month-day, like 2024-05-31.',
+  dateInFuture: 'This date is in the future.',
+  endBeforeStart: 'The end date is before the start date.',
+  timeInvalid: 'Use 24-hour time, like 17:30.',
+  timeWithoutDate: 'Enter the date too, or clear the time.',
+  textTooLong: 'This is too long. Please shorten it.',
+  titleRequired: 'Enter a title.',
+  returnBeforeDeparture: 'The return is before the departure.',
+  beforePrStart: 'This is before you became a permanent resident on {{date}}.',
+  beforeTemporaryStart: 'This is before your temporary residence began on {{date}}.',
+  tripOverlap: 'This overlaps your trip of {{dates}} ({{destination}}).',
+  openTripOverlap: 'With no return date, this overlaps your trip of {{dates}} ({{destination}}).',
+  temporaryStartNotBeforePr: 'This must be before the day you became a permanent resident.',
+};
