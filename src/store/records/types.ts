@@ -11,3 +11,16 @@ export type LiveRecord<Name extends CollectionName> = Extract<
   StoredRecord<Name>,
   { deleted: false }
 >;
+
+/**
+ * Each list is in order of arrival, and a record keeps its index for good, also as a tombstone.
+ * Storage relies on this to rewrite only the shards that changed.
+ */
+export type RecordsState = Record<CollectionName, StoredRecord[]>;
+
+/** Identifies one version of one record. */
+export interface VersionReference {
+  collectionName: CollectionName;
+  id: string;
+  updatedAt: number;
+}

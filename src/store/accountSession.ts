@@ -1,0 +1,84 @@
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { Services } from '@/services/types';
+
+import { openPersistedStore } from './persistence/persistedStore';
+import { createAccountStorage } from './persistence/storedFormat';
+import { startSyncEngine } from './sync/syncEngine';
+import type { SyncTask } from './sync/types';
+import { refreshToday } from './todaySlice';
+import type { AppStore } from './types';
+
+/** The store of one signed-in account, with its storage and sync. */
+export interface AccountSession {
+  store: AppStore;
+  startSync(): void;
+  stopSync(): void;
+  /** Stops sync and writes what is unsaved. The records stay on the phone. */
+  close(): Promise<void>;
+  /** Closes the session and removes the account's keys. Can be called again after a rejection. */
+  erase(): Promise<void>;
+}
+
+/** The last open or erase of each account. It resolves to the session that it left open. */
+const lastOperations = new WeakMap<
+  KeyValueStorage,
+  Map<string, Promise<AccountSession | undefined>>
+>();
+
+/** Runs `operation` once the account's previous session is closed, so its keys have one writer. */
+function runExclusively<Result extends AccountSession | undefined>(
+  userId: string,
+  storage: KeyValueStorage,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  const operationByUserId = lastOperations.get(storage) ?? new Map();
+  lastOperations.set(storage, operationByUserId);
+
+  const previous: Promise<AccountSession | undefined> =
+    operationByUserId.get(userId) ?? Promise.resolve(undefined);
+  const result = previous.then((session) => session?.close()).then(operation);
+  operationByUserId.set(
+    userId,
+    result.catch(() => undefined),
+  );
+  return result;
+}
+
+/** Rejects, without writing, if the stored state is unreadable or has a newer format. */
+export function openAccountSession(userId: string, services: Services): Promise<AccountSession> {
+  return runExclusively(userId, services.storage, () => createSession(userId, services));
+}
+
+async function createSession(userId: string, services: Services): Promise<AccountSession> {
+  let syncEngine: SyncTask | undefined;
+  let isClosed = false;
+
+  const retrySync = () => syncEngine?.retry();
+  const { store, close: closeStore } = await openPersistedStore({ services, userId, retrySync });
+  store.dispatch(refreshToday());
+
+  function startSync(): void {
+    if (!isClosed) syncEngine ??= startSyncEngine({ store, services, userId });
+  }
+
+  function stopSync(): void {
+    syncEngine?.stop();
+    syncEngine = undefined;
+  }
+
+  function close(): Promise<void> {
+    isClosed = true;
+    stopSync();
+    return closeStore();
+  }
+
+  async function erase(): Promise<void> {
+    void close();
+    await runExclusively(userId, services.storage, async () => {
+      await createAccountStorage(services.storage, userId).erase();
+      return undefined;
+    });
+  }
+
+  return { store, startSync, stopSync, close, erase };
+}

@@ -1,0 +1,1 @@
+export { retryWrite, selectHasWriteError } from './persistenceSlice';

@@ -1,0 +1,2 @@
+export { requestSync, selectIsOnline } from './connectionSlice';
+export { selectFirstPullStatus, selectSyncStatus } from './selectors';

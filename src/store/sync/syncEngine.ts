@@ -1,0 +1,37 @@
+import { COLLECTION_NAMES } from '@/domain/records/collections';
+
+import { connectionSlice } from './connectionSlice';
+import { startPull } from './pull';
+import { startPush } from './push';
+import type { SyncContext, SyncTask } from './types';
+
+/** Runs the push and pull tasks while the phone is online, so being offline is never a failure. */
+export function startSyncEngine(context: SyncContext): SyncTask {
+  const { store, services } = context;
+  let tasks: SyncTask[] = [];
+  let wasOnline: boolean | undefined;
+
+  function stopTasks(): void {
+    for (const task of tasks) task.stop();
+    tasks = [];
+  }
+
+  const unsubscribe = services.network.subscribe((isOnline) => {
+    if (isOnline === wasOnline) return;
+    if (wasOnline === false) services.remoteDatabase.reconnect();
+    wasOnline = isOnline;
+    stopTasks();
+    store.dispatch(connectionSlice.actions.networkChanged({ isOnline }));
+    if (isOnline) {
+      tasks = [...COLLECTION_NAMES.map((name) => startPull(context, name)), startPush(context)];
+    }
+  });
+
+  return {
+    retry: () => tasks.forEach((task) => task.retry()),
+    stop() {
+      unsubscribe();
+      stopTasks();
+    },
+  };
+}
