@@ -1,7 +1,7 @@
 import { fromDayNumber, type LocalDate } from '../dates';
+import type { DayRange } from './dayRange';
 import { getWindow, REQUIRED_DAYS } from './rules';
 import type { Timeline } from './timeline';
-import { countEligibleDays } from './totals';
 
 /** A time when the total is under `REQUIRED_DAYS` again after having reached it. */
 export interface ShortfallPeriod {
@@ -12,13 +12,11 @@ export interface ShortfallPeriod {
   lowestEligibleDays: number;
 }
 
-/** Returns the total for every reference day of `timeline`. Index 0 is today. */
-export function projectTotals(timeline: Timeline): number[] {
-  const totals: number[] = [];
-  for (let day = timeline.today; day <= timeline.range.end; day++) {
-    totals.push(countEligibleDays(timeline, getWindow(day)));
-  }
-  return totals;
+/** Returns the window of every reference day of `timeline`. Index 0 is today's. */
+export function listWindows(timeline: Timeline): DayRange[] {
+  const windows: DayRange[] = [];
+  for (let day = timeline.today; day <= timeline.range.end; day++) windows.push(getWindow(day));
+  return windows;
 }
 
 /** `totals[0]` is the total on `firstDay`. */

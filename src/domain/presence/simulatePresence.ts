@@ -3,9 +3,11 @@ import {
   type ApplicationDateEstimate,
   type ApplicationDateQuery,
 } from './applicationDate';
+import type { DayRange } from './dayRange';
 import { estimateFromTimeline } from './estimatePresence';
-import { findShortfallPeriods, projectTotals, type ShortfallPeriod } from './series';
-import { createTimeline } from './timeline';
+import { findShortfallPeriods, listWindows, type ShortfallPeriod } from './series';
+import { createTimeline, type Timeline } from './timeline';
+import { countEligibleDays } from './totals';
 import type { PresenceEstimate, PresenceInput } from './types';
 
 export interface Scenario extends PresenceEstimate {
@@ -30,8 +32,10 @@ export function simulatePresence(
   input: PresenceInput,
   applicationQuery?: ApplicationDateQuery | null,
 ): Simulation {
-  const withPlans = projectScenario(input);
-  const withoutPlans = projectScenario({ ...input, plannedTrips: [] });
+  const timeline = createTimeline(input);
+  const windows = listWindows(timeline);
+  const withPlans = projectScenario(timeline, windows);
+  const withoutPlans = projectScenario(createTimeline({ ...input, plannedTrips: [] }), windows);
   return {
     withPlans,
     withoutPlans,
@@ -43,9 +47,8 @@ export function simulatePresence(
   };
 }
 
-function projectScenario(input: PresenceInput): Scenario {
-  const timeline = createTimeline(input);
-  const totalsByDay = projectTotals(timeline);
+function projectScenario(timeline: Timeline, windows: DayRange[]): Scenario {
+  const totalsByDay = windows.map((window) => countEligibleDays(timeline, window));
   return {
     ...estimateFromTimeline(timeline),
     totalsByDay,
