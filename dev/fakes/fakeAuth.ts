@@ -1,4 +1,3 @@
-import type { Credentials } from '@/domain/credentials';
 import type { Auth, AuthUser } from '@/services/auth';
 import type { AuthFailure } from '@/services/authResult';
 
@@ -36,7 +35,7 @@ export function createFakeAuth(initialUser: AuthUser | null = null): FakeAuth {
       return () => void listeners.delete(listener);
     },
 
-    async signIn({ email, password }: Credentials) {
+    async signIn({ email, password }) {
       if (fake.failure) return fake.failure;
       const account = accountsByEmail.get(email);
       if (account?.password !== password) return 'invalidCredentials';
@@ -44,7 +43,7 @@ export function createFakeAuth(initialUser: AuthUser | null = null): FakeAuth {
       return 'success';
     },
 
-    async createAccount({ email, password }: Credentials) {
+    async createAccount({ email, password }) {
       if (fake.failure) return fake.failure;
       if (accountsByEmail.has(email)) return 'emailInUse';
       fake.addAccount({ id: `user-${email}`, email, displayName: '' }, password);
@@ -54,7 +53,7 @@ export function createFakeAuth(initialUser: AuthUser | null = null): FakeAuth {
     // Like the Auth emulator, accepts the token's claims as plain JSON.
     async signInWithGoogle(idToken) {
       if (fake.failure) return fake.failure;
-      const claims: { sub: string; email: string; name: string } = JSON.parse(idToken);
+      const claims = JSON.parse(idToken) as { sub: string; email: string; name: string };
       fake.setUser({ id: claims.sub, email: claims.email, displayName: claims.name });
       return 'success';
     },

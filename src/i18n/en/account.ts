@@ -1,1 +1,77 @@
-export const account = {};
+export const account = {
+  email: 'Email',
+  password: 'Password',
+  validation: {
+    emailRequired: 'Enter your email address.',
+    emailInvalid: 'Enter a full address, like name@example.com.',
+    passwordRequired: 'Enter a password.',
+  },
+  failures: {
+    accountDisabled: 'This account has been turned off, so it can’t sign in.',
+    emailInUse:
+      'This address already has an account with a different password or sign-in method. Try again, or reset your password.',
+    googleCancelled: 'Google sign-in was cancelled.',
+    googleFailed: 'Google sign-in didn’t work. Try again, or use your email and password.',
+    invalidCredentials: 'This email and password don’t match an account.',
+    invalidEmail: 'This email address isn’t valid. Check it for typos.',
+    network: 'No connection. Check your signal and try again.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+    unexpected: 'Something went wrong. Please try again.',
+    weakPassword: 'A new account needs a password of at least {{minLength}} characters.',
+  },
+  welcome: {
+    tagline: 'One tap at the border.\nKnow when you reach 1,095 days.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    submit: 'Sign in or create account',
+    forgotPassword: 'Forgot password?',
+    or: 'or',
+    google: 'Continue with Google',
+    disclaimer:
+      'Independent and unofficial. Estimates only, not legal or immigration advice. Check your results with official sources.',
+  },
+  create: {
+    title: 'Create a new account?',
+    message: 'No account matches this email and password. If you’re new, check your address:',
+    returningUser: 'Already have an account? Try again, or reset your password.',
+    confirm: 'Create account',
+    cancel: 'Try again',
+  },
+  reset: {
+    title: 'Reset password',
+    formTitle: 'Forgot your password?',
+    message: 'Enter your account’s email address and we’ll send you a link to set a new password.',
+    submit: 'Send reset link',
+    sentTitle: 'Check your email',
+    sentMessage:
+      'If {{email}} has an account, a reset link is on its way. It can take a few minutes, and may land in your spam folder.',
+    backToSignIn: 'Back to sign-in',
+    changeAddress: 'Use another address',
+  },
+  deletion: {
+    title: 'Delete account',
+    warningTitle: 'This can’t be undone',
+    warning: 'Everything saved for {{email}} is deleted from this phone and from your backup.',
+    trips: 'Trips, crossings and locations',
+    documents: 'Documents and reports',
+    profile: 'Profile, plans and practice scores',
+    confirmationWord: 'DELETE',
+    confirmationLabel: 'Type {{word}} to confirm',
+    submit: 'Delete my account',
+    offline: 'You’re offline. Connect to the internet to delete your account.',
+    progressTitle: 'Deleting your account…',
+    progressMessage: 'A long travel history can take a minute.',
+    failedTitle: 'Deletion didn’t finish',
+    failedMessage:
+      'Some of your data may still be stored. Check your connection, then retry to finish.',
+    signOut: 'Sign out anyway',
+    done: 'Your account was deleted.',
+    unconfirmed:
+      'Your records were erased from this phone, but we couldn’t confirm that your account was deleted. If you can still sign in, delete it again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved trips and crossings are safe. Reload the app to carry on.',
+    reload: 'Reload',
+  },
+};

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Logo } from '@/components/Logo';
+import { LIMITED_FONT_SCALE, spacing } from '@/theme';
+
+/** Below this window height, a smaller logo and title keep the sign-in button on screen. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
+export function Hero() {
+  const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  return (
+    <View style={[styles.hero, isCompact && styles.compactHero]}>
+      <Logo size={isCompact ? 48 : 96} />
+      <View style={styles.texts}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'headlineMedium' : 'headlineLarge'}
+          color="onGradient"
+          isCentered
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {t('common.appName')}
+        </AppText>
+        <AppText variant={isCompact ? 'bodyMedium' : 'bodyLarge'} color="onGradient" isCentered>
+          {t('account.welcome.tagline')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.lg,
+  },
+  compactHero: { gap: spacing.sm, paddingVertical: spacing.xs },
+  texts: { gap: spacing.xs },
+});
