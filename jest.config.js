@@ -93,8 +93,8 @@ module.exports = {
       testMatch: getEmulatorTestGlobs('tsx'),
       moduleNameMapper: emulatorModuleNameMapper,
       testEnvironment: '<rootDir>/tests/support/networkEnvironment.js',
-      setupFiles: [
-        ...reactNativeProject.setupFiles,
+      setupFilesAfterEnv: [
+        ...reactNativeProject.setupFilesAfterEnv,
         '<rootDir>/tests/support/setupEmulatorEnvironment.js',
       ],
     },

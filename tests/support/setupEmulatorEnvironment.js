@@ -5,4 +5,6 @@ process.env.FIREBASE_AUTH_EMULATOR_HOST = `${emulators.auth.host}:${emulators.au
 process.env.FIRESTORE_EMULATOR_HOST = `${emulators.firestore.host}:${emulators.firestore.port}`;
 
 // Defined by networkEnvironment.js, for the tests that render React Native.
-Object.assign(globalThis, globalThis.nodeNetworkGlobals);
+for (const [name, value] of Object.entries(globalThis.nodeNetworkGlobals ?? {})) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
