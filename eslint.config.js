@@ -60,6 +60,12 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
+      // `LocalDate | DateTime` documents a parameter, although both are aliases of `string`.
+      '@typescript-eslint/no-duplicate-type-constituents': 'off',
+      // `async` without `await` turns a throw into the rejection that an interface promises.
+      '@typescript-eslint/require-await': 'off',
+      // Services and slices are objects of closures, which do not use `this`.
+      '@typescript-eslint/unbound-method': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
