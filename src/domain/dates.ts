@@ -19,8 +19,8 @@ const DATE_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d[+-
 /** The time stored for a crossing whose time of day is not known. */
 export const UNKNOWN_TIME = '12:00';
 
-/** Returns the date where `value` happened, without converting it to another time zone. */
-export function getLocalDate(value: LocalDate | DateTime): LocalDate {
+/** Returns the date of a `LocalDate` or `DateTime`, without converting it to another time zone. */
+export function getLocalDate(value: string): LocalDate {
   return value.slice(0, 10);
 }
 
@@ -34,8 +34,8 @@ export function getUtcOffset(dateTime: DateTime): string {
   return dateTime.slice(19);
 }
 
-/** Returns the number of days from 1970-01-01 to the local date of `value`. */
-export function toDayNumber(value: LocalDate | DateTime): number {
+/** Returns the number of days from 1970-01-01 to the local date of a `LocalDate` or `DateTime`. */
+export function toDayNumber(value: string): number {
   return Date.parse(getLocalDate(value)) / MS_PER_DAY;
 }
 
@@ -57,6 +57,10 @@ export function isValidDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) return false;
   const dayNumber = toDayNumber(text);
   return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === text;
+}
+
+export function isValidTime(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
 export function isValidDateTime(text: string): boolean {

@@ -44,7 +44,7 @@ describe('estimateResidencyObligation', () => {
       presentDays: 565,
       absenceDays: 458,
       status: 'ON_TRACK',
-      remainingAbsenceDays: 638,
+      remainingAbsenceDays: 637,
     });
   });
 

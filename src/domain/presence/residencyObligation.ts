@@ -9,8 +9,8 @@ import type { PresenceInput } from './types';
 
 export const RESIDENCY_REQUIRED_DAYS = 730;
 
-/** Five years have 1,826 or 1,827 days, and a later assessment can fall on the shorter period. */
-const SHORTEST_PERIOD_DAYS = 1826;
+/** Five years without their leap days, less the required days: 1,095, which is never too many. */
+const MAX_ABSENCE_DAYS = WINDOW_YEARS * 365 - RESIDENCY_REQUIRED_DAYS;
 
 export interface ResidencyObligation {
   /** True before the fifth anniversary of the PR start date. */
@@ -53,6 +53,6 @@ export function estimateResidencyObligation(input: PresenceInput): ResidencyObli
     presentDays,
     absenceDays,
     status: presentDays >= RESIDENCY_REQUIRED_DAYS ? 'MET' : statusIfShort,
-    remainingAbsenceDays: Math.max(0, SHORTEST_PERIOD_DAYS - RESIDENCY_REQUIRED_DAYS - absenceDays),
+    remainingAbsenceDays: Math.max(0, MAX_ABSENCE_DAYS - absenceDays),
   };
 }
