@@ -13,11 +13,9 @@ interface CrashRecoveryScreenProps {
 
 export function CrashRecoveryScreen({ error, onReload }: CrashRecoveryScreenProps) {
   const { t } = useTranslation();
-  const { appShell, crashReporter } = useServices();
+  const { crashReporter } = useServices();
 
   useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
-  // The splash screen is still visible if the first screen crashed.
-  useEffect(() => appShell.hideSplashScreen(), [appShell]);
 
   return (
     <Screen>

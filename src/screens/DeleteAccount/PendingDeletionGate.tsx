@@ -16,12 +16,8 @@ export function PendingDeletionGate({ children }: { children: ReactNode }) {
   const [isPending, setIsPending] = useState(false);
 
   useEffect(() => {
-    isDeletionPending(userId, services).then(
-      (isStoredAsPending) => {
-        if (isStoredAsPending) services.appShell.hideSplashScreen();
-        setIsPending(isStoredAsPending);
-      },
-      (error) => services.crashReporter.reportError(error),
+    isDeletionPending(userId, services).then(setIsPending, (error) =>
+      services.crashReporter.reportError(error),
     );
   }, [services, userId]);
 
