@@ -107,7 +107,7 @@ service cloud.firestore {
         && isId(data.tripId)
         && data.direction in ['EXIT_CANADA', 'ENTER_CANADA']
         && isDateTime(data.occurredAt)
-        && (data.tappedAt == null || data.tappedAt is int)
+        && data.tappedAt is int
         && (data.latitude == null || isNumberBetween(data.latitude, -90, 90))
         && (data.longitude == null || isNumberBetween(data.longitude, -180, 180))
         && (data.accuracyM == null || (data.accuracyM is number && data.accuracyM >= 0))

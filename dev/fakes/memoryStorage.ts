@@ -18,7 +18,6 @@ export function createMemoryStorage(entries: Iterable<[string, string]> = []): M
 
   /** Like AsyncStorage on iOS, it is not atomic across keys. */
   async function writeKeys(changes: readonly (readonly [string, string | null])[]): Promise<void> {
-    if (changes.length === 0) throw new Error('AsyncStorage requires at least one key');
     for (const [key, value] of changes) {
       if (storage.shouldFailWrites) throw new Error('Storage write failed');
       if (value === null) values.delete(key);
@@ -45,7 +44,10 @@ export function createMemoryStorage(entries: Iterable<[string, string]> = []): M
       return keys.map((key) => [key, values.get(key) ?? null]);
     },
     setItem: (key, value) => writeKeys([[key, value]]),
-    multiSet: (pairs) => writeKeys(pairs),
+    multiSet(pairs) {
+      if (pairs.length === 0) throw new Error('multiSet requires at least one pair');
+      return writeKeys(pairs);
+    },
     multiRemove: (keys) => writeKeys(keys.map((key) => [key, null])),
   };
   return storage;

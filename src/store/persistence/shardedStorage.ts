@@ -104,8 +104,9 @@ export class ShardedStorage {
     if (!hasChanges) return;
 
     for (const [key] of newEntries) this.knownShardKeys.add(key);
-    // AsyncStorage rejects an empty `multiSet` or `multiRemove`.
+    // AsyncStorage throws on an empty `multiSet`.
     if (newEntries.length > 0) await this.storage.multiSet(newEntries);
+    // The stored header is unknown until `setItem` resolves.
     this.committedHeader = '';
     await this.storage.setItem(this.manifestKey, JSON.stringify(manifest));
     this.committedHeader = headerJson;
@@ -116,8 +117,7 @@ export class ShardedStorage {
   /** Removes the manifest first, so that an interruption leaves no unreadable snapshot. */
   async erase(): Promise<void> {
     await this.storage.multiRemove([this.manifestKey]);
-    const shardKeys = await this.listKeys();
-    if (shardKeys.length > 0) await this.storage.multiRemove(shardKeys);
+    await this.storage.multiRemove(await this.listKeys());
   }
 
   /** Reuses each committed shard whose items are unchanged. */
@@ -134,7 +134,6 @@ export class ShardedStorage {
   }
 
   private async removeShards(keys: string[]): Promise<void> {
-    if (keys.length === 0) return;
     try {
       await this.storage.multiRemove(keys);
       for (const key of keys) this.knownShardKeys.delete(key);
