@@ -40,7 +40,8 @@ function getPhoneInstructions(isLan: boolean): string {
   const android = forwardAndroidPorts()
     ? 'Press a to open it on Android.'
     : 'For Android, connect one device over adb and start again.';
-  return `${android} Press i for the iOS Simulator.
+  return `${android}
+                   Press i for the iOS Simulator.
                    Over Wi-Fi: npm run dev -- --lan`;
 }
 
@@ -75,14 +76,18 @@ async function runDevEnvironment() {
     `--import=${DATA_DIRECTORY}`,
     '--export-on-exit',
   ]);
+  // Ctrl-C can stop the emulators at any step below. Exiting also stops Metro.
+  void suite.exited.then(() => process.exit());
+
+  console.log('Creating the test logins...');
   await seedEmulators();
   printInstructions(isLan);
 
   const metro = startMetro(METRO_PORT, isLan, 'inherit');
-  await Promise.race([once(metro, 'exit'), suite.exited]);
+  await once(metro, 'exit');
+  process.exitCode = metro.exitCode ?? 0;
   console.log('Stopping the emulators...');
   await suite.stop();
-  process.exit(metro.exitCode ?? 0);
 }
 
 void runDevEnvironment();
