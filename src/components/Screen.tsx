@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/hooks/useServices';
 import { CONTROL_HEIGHT, FLOATING_SHADOW, spacing, useAppTheme } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
@@ -37,12 +38,16 @@ export function Screen({
   hasGradient = false,
 }: ScreenProps) {
   const { colors } = useAppTheme();
+  const { appShell } = useServices();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const keyboardOffset = { opened: bottomInset };
   const background = { backgroundColor: colors.background };
+
+  // The splash screen holds until a screen is mounted, whichever screen comes first.
+  useEffect(() => appShell.hideSplashScreen(), [appShell]);
 
   return (
     <View style={[styles.fill, background, { paddingTop: insets.top, paddingBottom: bottomInset }]}>

@@ -4,7 +4,8 @@ import { createRequiredContext } from './createRequiredContext';
 
 export interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  /** `expiresInMs` removes the action while the message is still shown. */
+  action?: { label: string; onPress: () => void; expiresInMs?: number };
   durationMs?: number;
 }
 

@@ -35,8 +35,7 @@ export interface Tombstone {
 }
 
 export type VersionedRecord<Name extends CollectionName = CollectionName> =
-  | (RecordOf<Name> & { updatedAt: number; deleted: false })
-  | Tombstone;
+  (RecordOf<Name> & { updatedAt: number; deleted: false }) | Tombstone;
 
 /** The effect of one user event. It is stored whole or not at all. */
 export interface RecordChanges {

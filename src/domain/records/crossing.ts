@@ -2,14 +2,15 @@ import { number, object, type InferType } from 'yup';
 
 import { createEnumField, dateTimeField, idField } from './fields';
 
+/** One tap. An end of a trip that was entered by hand has no crossing. */
 export const crossingSchema = object({
   id: idField,
   tripId: idField,
   direction: createEnumField(['EXIT_CANADA', 'ENTER_CANADA']),
   /** Equals the trip's `departureAt` or `returnAt`, also after the trip is edited. */
   occurredAt: dateTimeField,
-  /** Epoch milliseconds of the tap, which is when the location was read. Null without a tap. */
-  tappedAt: number().integer().defined().nullable(),
+  /** Epoch milliseconds of the tap, which is when the location was read. */
+  tappedAt: number().integer().required(),
   latitude: number().min(-90).max(90).defined().nullable(),
   longitude: number().min(-180).max(180).defined().nullable(),
   accuracyM: number().min(0).defined().nullable(),

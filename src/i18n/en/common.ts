@@ -58,11 +58,14 @@ export const formats = {
 };
 
 export const validation = {
+  notSaved: 'Not saved yet. Please correct the dates.',
   dateRequired: 'Enter a date.',
   dateInvalid: 'Enter a real date as year-month-day, like 2024-05-31.',
   dateInFuture: 'This date is in the future.',
   endBeforeStart: 'The end date is before the start date.',
   timeInvalid: 'Use 24-hour time, like 17:30.',
+  timeRequired: 'Enter the time of this crossing.',
+  timeInFuture: 'This time is in the future.',
   timeWithoutDate: 'Enter the date too, or clear the time.',
   textTooLong: 'This is too long. Please shorten it.',
   titleRequired: 'Enter a title.',

@@ -1,0 +1,22 @@
+import type { LocalDate } from '../dates';
+import type { TripDates } from '../presence';
+
+export interface TripMonth<Item> {
+  firstDate: LocalDate;
+  /** The trips that depart in this month, newest first. */
+  trips: Item[];
+}
+
+/** Returns the months that have a departure, newest first. `sortedTrips` is oldest first. */
+export function groupTripsByMonth<Item extends TripDates>(
+  sortedTrips: readonly Item[],
+): TripMonth<Item>[] {
+  const months: TripMonth<Item>[] = [];
+  for (const trip of [...sortedTrips].reverse()) {
+    const firstDate = `${trip.departureAt.slice(0, 7)}-01`;
+    const currentMonth = months.at(-1);
+    if (currentMonth?.firstDate === firstDate) currentMonth.trips.push(trip);
+    else months.push({ firstDate, trips: [trip] });
+  }
+  return months;
+}

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useAppDispatch } from '@/store/hooks';
+import { requestSync } from '@/store/sync';
+import { refreshToday } from '@/store/todaySlice';
+
+import { useServices } from './useServices';
+
+const MS_PER_MINUTE = 60_000;
+
+/** Keeps today's date current, and syncs on returning to the foreground. */
+export function useAppLifecycle(): void {
+  const { clock } = useServices();
+  const dispatch = useAppDispatch();
+
+  // A check on every minute catches midnight, also in a time zone entered with the app open.
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function checkDate() {
+      dispatch(refreshToday());
+      timer = setTimeout(checkDate, MS_PER_MINUTE - (clock.now().getTime() % MS_PER_MINUTE));
+    }
+    checkDate();
+    return () => clearTimeout(timer);
+  }, [clock, dispatch]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      dispatch(refreshToday());
+      dispatch(requestSync());
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+}

@@ -1,0 +1,57 @@
+export const home = {
+  openProfile: 'Profile: {{name}}',
+  inCanada: 'In Canada',
+  outsideSince: 'Outside since {{date}}',
+  ofRequiredDays: 'of {{requiredDays, number}} days',
+  progressLabel: '{{eligibleDays, number}} of {{requiredDays, number}} eligible days, estimated',
+  requirementMet: 'Day requirement met',
+  requirementMetMessage:
+    'By this estimate you have the days. Taxes, language and other conditions also apply.',
+  earliestDate: 'Earliest date',
+  today: 'Today',
+  ifYouStay: 'if you stay in Canada',
+  ifYouReturnToday: 'if you return today',
+  byDaysAlone: 'counting days only',
+  notReachable: 'Not reachable within 6 years',
+  daysRemaining: 'Days remaining',
+  percentDone: '{{percent}}% of the way',
+  daysToSpare_one: '{{count, number}} day to spare',
+  daysToSpare_other: '{{count, number}} days to spare',
+  lastTrip: 'Last trip · {{dates}}',
+  currentTrip: 'This trip · {{dates}}',
+  absences: 'Absences in the last 5 years',
+  forgotDeparture: 'Forgot to tap?',
+  forgotDepartureHint: 'Add the trip with its real dates',
+  forgotReturn: 'Already back, or tapped late?',
+  forgotReturnHint: 'Correct the dates of this trip',
+  pastTrips: {
+    title: 'Add your past trips',
+    message: 'Until you do, every day counts as a day in Canada, so this total may be too high.',
+    add: 'Add a trip',
+    none: 'I have none',
+    confirmTitle: 'No past trips?',
+    confirmMessage:
+      'Confirm that you haven’t left Canada since {{date}}, apart from the trips already in the app. Day trips count too.',
+    confirm: 'Confirm',
+  },
+};
+
+export const tap = {
+  button: { EXIT_CANADA: 'USA Entry', ENTER_CANADA: 'Canada Return' },
+  buttonHint: {
+    EXIT_CANADA: 'Records that you are leaving Canada now',
+    ENTER_CANADA: 'Records that you are back in Canada now',
+  },
+  saved: {
+    EXIT_CANADA: 'USA entry saved at {{time}}',
+    ENTER_CANADA: 'Canada return saved at {{time}}',
+  },
+  savedWithoutLocation: 'Saved without location',
+  undone: 'Crossing removed',
+  doubleTap_one: 'Ignored as a double tap. You can record another crossing in {{count}} second.',
+  doubleTap_other: 'Ignored as a double tap. You can record another crossing in {{count}} seconds.',
+  wrongDirection: {
+    EXIT_CANADA: 'Nothing saved: you’re already recorded as outside Canada.',
+    ENTER_CANADA: 'Nothing saved: you’re already recorded as in Canada.',
+  },
+};

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { AccountProvider } from '@/providers/AccountProvider';
+import { PasswordResetScreen } from '@/screens/PasswordReset';
+import { WelcomeScreen } from '@/screens/Welcome';
+import type { AuthUser } from '@/services/auth';
+
+import { AccountNavigator } from './AccountNavigator';
+import { RootStack, Stack } from './RootStack';
+
+export function AppNavigator() {
+  const { auth } = useServices();
+  // Undefined until the stored sign-in is read. The splash screen is still showing then.
+  const [user, setUser] = useState<AuthUser | null>();
+  useEffect(() => auth.subscribe(setUser), [auth]);
+
+  if (user === undefined) return null;
+  if (user === null) {
+    return (
+      <RootStack>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+      </RootStack>
+    );
+  }
+  return (
+    <AccountProvider key={user.id} user={user}>
+      <AccountNavigator />
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,2 @@
+export { FirstPullScreen } from './FirstPullScreen';
+export { ReadErrorScreen } from './ReadErrorScreen';

@@ -1,0 +1,37 @@
+import { OverlapNotice } from '@/components/OverlapNotice';
+import { Screen } from '@/components/Screen';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
+import { CrossingButton } from './CrossingButton';
+import { EstimateTiles } from './EstimateTiles';
+import { GuidanceLink } from './GuidanceLink';
+import { HomeHeader } from './HomeHeader';
+import { PastTripsPrompt } from './PastTripsPrompt';
+import { ProgressCard } from './ProgressCard';
+import { RecentTravel } from './RecentTravel';
+import { StorageNotices } from './StorageNotices';
+
+export function HomeScreen() {
+  // At large text sizes, only the button is pinned, which leaves room for the count.
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Screen
+      header={<HomeHeader />}
+      footer={
+        <>
+          <CrossingButton />
+          {!isLargeText && <GuidanceLink />}
+        </>
+      }
+    >
+      <StorageNotices />
+      <OverlapNotice />
+      <ProgressCard />
+      <PastTripsPrompt />
+      <EstimateTiles />
+      <RecentTravel />
+      {isLargeText && <GuidanceLink />}
+    </Screen>
+  );
+}

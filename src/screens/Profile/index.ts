@@ -1,0 +1,2 @@
+export { ProfileScreen } from './ProfileScreen';
+export { ProfileSetupScreen } from './ProfileSetupScreen';
