@@ -79,13 +79,17 @@ async function runDevEnvironment() {
   // Ctrl-C can stop the emulators at any step below. Exiting also stops Metro.
   void suite.exited.then(() => process.exit());
 
-  console.log('Creating the test logins...');
-  await seedEmulators();
-  printInstructions(isLan);
-
-  const metro = startMetro(METRO_PORT, isLan, 'inherit');
-  await once(metro, 'exit');
-  process.exitCode = metro.exitCode ?? 0;
+  try {
+    console.log('Creating the test logins...');
+    await seedEmulators();
+    printInstructions(isLan);
+    const metro = startMetro(METRO_PORT, isLan, 'inherit');
+    await once(metro, 'exit');
+    process.exitCode = metro.exitCode ?? 0;
+  } catch (error) {
+    console.error(String(error));
+    process.exitCode = 1;
+  }
   console.log('Stopping the emulators...');
   await suite.stop();
 }

@@ -4,7 +4,7 @@ import {
   inMemoryPersistence,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
-import { doc, getDoc, type Firestore } from 'firebase/firestore';
+import { doc, getDoc, setLogLevel, type Firestore } from 'firebase/firestore';
 
 import { toLocalDate } from '@/domain/dates';
 import { PROFILE_ID } from '@/domain/records/profile';
@@ -54,5 +54,7 @@ async function seedAccount(name: TestAccountName): Promise<void> {
 
 /** Creates the test accounts. One that already has a profile keeps its data. */
 export async function seedEmulators(): Promise<void> {
+  // A failure rejects, so the SDK's log would only repeat it.
+  setLogLevel('silent');
   await Promise.all((Object.keys(TEST_ACCOUNTS) as TestAccountName[]).map(seedAccount));
 }
