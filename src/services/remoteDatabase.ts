@@ -73,7 +73,7 @@ export interface RemoteDatabase {
    * Returns a function that ends the watch.
    */
   watchPage(pageQuery: PageQuery, observer: PageObserver): () => void;
-  /** Connects now, without waiting for the backoff that built up while the phone was offline. */
+  /** Connects now, without waiting for the SDK's own backoff of up to a minute. */
   reconnect(): void;
 }
 
@@ -123,7 +123,7 @@ function toRemoteDocument(snapshot: DocumentSnapshot): RemoteDocument {
 }
 
 function toCursor(snapshot: DocumentSnapshot): PullCursor {
-  const { seconds, nanoseconds }: Timestamp = snapshot.get('syncedAt');
+  const { seconds, nanoseconds } = snapshot.get('syncedAt') as Timestamp;
   return { seconds, nanoseconds, id: snapshot.id };
 }
 

@@ -19,11 +19,10 @@ export interface AccountSession {
   erase(): Promise<void>;
 }
 
-/** The last open or erase of each account. It resolves to the session that it left open. */
-const lastOperations = new WeakMap<
-  KeyValueStorage,
-  Map<string, Promise<AccountSession | undefined>>
->();
+/** An open or an erase. It resolves to the session that it left open, if any. */
+type Operation = Promise<AccountSession | undefined>;
+
+const lastOperations = new WeakMap<KeyValueStorage, Map<string, Operation>>();
 
 /** Runs `operation` once the account's previous session is closed, so its keys have one writer. */
 function runExclusively<Result extends AccountSession | undefined>(
@@ -31,11 +30,10 @@ function runExclusively<Result extends AccountSession | undefined>(
   storage: KeyValueStorage,
   operation: () => Promise<Result>,
 ): Promise<Result> {
-  const operationByUserId = lastOperations.get(storage) ?? new Map();
+  const operationByUserId = lastOperations.get(storage) ?? new Map<string, Operation>();
   lastOperations.set(storage, operationByUserId);
 
-  const previous: Promise<AccountSession | undefined> =
-    operationByUserId.get(userId) ?? Promise.resolve(undefined);
+  const previous = operationByUserId.get(userId) ?? Promise.resolve(undefined);
   const result = previous.then((session) => session?.close()).then(operation);
   operationByUserId.set(
     userId,

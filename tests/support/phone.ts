@@ -2,10 +2,7 @@ import { openAccountSession } from '@/store/accountSession';
 import { saveRecords } from '@/store/records/saveRecords';
 import { selectFirstPullStatus, selectSyncStatus } from '@/store/sync';
 
-import { createFakeClock } from '../../dev/fakes/fakeClock';
-import { createFakeCrashReporter } from '../../dev/fakes/fakeCrashReporter';
-import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
-import { createMemoryRemoteDatabase } from '../../dev/fakes/memoryRemoteDatabase';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 
 export const USER_ID = 'user-1';
@@ -14,14 +11,7 @@ const openSessions = [];
 
 /** Opens an account session without screens. `overrides` replace services. Sync is not started. */
 export async function openPhone({ userId = USER_ID, ...overrides } = {}) {
-  const services = {
-    clock: createFakeClock(),
-    crashReporter: createFakeCrashReporter(),
-    network: createFakeNetwork(),
-    remoteDatabase: createMemoryRemoteDatabase(),
-    storage: createMemoryStorage(),
-    ...overrides,
-  };
+  const services = { ...createFakeServices(), ...overrides };
   const session = await openAccountSession(userId, services);
   openSessions.push(session);
   const { dispatch, getState } = session.store;

@@ -21,10 +21,10 @@ test('a record is in the state as PENDING before the write resolves', () => {
   ]);
 });
 
-test('changes to several collections make one state update', () => {
+test('changes to several collections are applied in one update', () => {
   const { store } = phone.session;
   const states = new Set();
-  store.subscribe(() => states.add(store.getState()));
+  store.subscribe(() => states.add(store.getState().records));
 
   void phone.save({ upsert: { trips: [trip], crossings: [createCrossing()] } });
 

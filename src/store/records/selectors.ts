@@ -24,7 +24,7 @@ export function selectRecordById<Name extends CollectionName>(
   id: string,
 ): LiveRecord<Name> | undefined {
   const record = findRecord(state.records[name], id);
-  return record?.deleted ? undefined : (record as LiveRecord<Name> | undefined);
+  return record?.deleted ? undefined : record;
 }
 
 export const selectTrips = createLiveRecordsSelector('trips');

@@ -39,7 +39,7 @@ export const selectIsOnline = (state: RootState) => state.connection.isOnline;
 /** Retries failed pushes and pulls without waiting for their backoff. */
 export function requestSync(): AppThunk {
   return (dispatch, _getState, { retrySync }) => {
-    dispatch(connectionSlice.actions.syncRequested());
     retrySync();
+    dispatch(connectionSlice.actions.syncRequested());
   };
 }

@@ -72,6 +72,16 @@ describe('an invalid remote record', () => {
     expect(phone.select(selectTrips)).toMatchObject([trip]);
     expect(phone.getFirstPullStatus()).toBe('DONE');
   });
+
+  test('is reported without its content', async () => {
+    commitRecords('trips', [createVersion({ ...trip, destination: 'Buffalo' })]);
+
+    await startSync();
+
+    expect(phone.crashReporter.reportedErrors).toEqual([
+      new Error('Skipped 1 invalid remote records in trips'),
+    ]);
+  });
 });
 
 describe('a conflict with an unsynced local record', () => {

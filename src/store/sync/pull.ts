@@ -41,6 +41,12 @@ export function startPull(context: SyncContext, collectionName: CollectionName):
   function handlePage({ documents, cursor, hasMore }: RemotePage): void {
     clearTimeout(timer);
     const records = documents.flatMap((item) => parseRemoteRecord(collectionName, item) ?? []);
+    const invalidCount = documents.length - records.length;
+    if (invalidCount > 0) {
+      services.crashReporter.reportError(
+        new Error(`Skipped ${invalidCount} invalid remote records in ${collectionName}`),
+      );
+    }
     store.dispatch(recordsPulled({ collectionName, records, cursor, hasMore }));
     // A subscriber of the store may have stopped this task.
     if (hasMore && unwatch) watchNextPage();

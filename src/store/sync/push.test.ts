@@ -109,6 +109,14 @@ describe('a FAILED record', () => {
     expect(getSyncStates()).toEqual(['SYNCED']);
   });
 
+  test("makes requestSync end the SDK's backoff too", () => {
+    const reconnect = jest.spyOn(phone.remoteDatabase, 'reconnect');
+
+    phone.dispatch(requestSync());
+
+    expect(reconnect).toHaveBeenCalledTimes(1);
+  });
+
   test('is pushed after a restart', async () => {
     (await restartPhone(phone)).session.startSync();
     await advanceTime();

@@ -3,6 +3,7 @@ import { COLLECTION_NAMES } from '@/domain/records/collections';
 import { connectionSlice } from './connectionSlice';
 import { startPull } from './pull';
 import { startPush } from './push';
+import { selectFirstPullStatus, selectSyncStatus } from './selectors';
 import type { SyncContext, SyncTask } from './types';
 
 /** Runs the push and pull tasks while the phone is online, so being offline is never a failure. */
@@ -28,7 +29,14 @@ export function startSyncEngine(context: SyncContext): SyncTask {
   });
 
   return {
-    retry: () => tasks.forEach((task) => task.retry()),
+    retry() {
+      const state = store.getState();
+      const hasFailure = [selectSyncStatus(state).kind, selectFirstPullStatus(state)].includes(
+        'FAILED',
+      );
+      if (hasFailure) services.remoteDatabase.reconnect();
+      for (const task of tasks) task.retry();
+    },
     stop() {
       unsubscribe();
       stopTasks();
