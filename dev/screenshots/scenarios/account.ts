@@ -38,6 +38,16 @@ async function failDeletion(page: Page) {
   await page.getByText('Deletion didn’t finish').waitFor();
 }
 
+/** Makes the next screen throw once as it mounts, and silences React's log of that error. */
+const CRASH_NEXT_SCREEN_SCRIPT = `
+  console.error = () => {};
+  window.fakeServices.appShell.hideSplashScreen = () => {
+    window.fakeServices.appShell.hideSplashScreen = () => {};
+    throw new Error('Scenario crash');
+  };
+  undefined;
+`;
+
 export const scenarios: Scenario[] = [
   { name: 'welcome', start: SIGNED_OUT, steps: (page) => page.getByLabel('Email').waitFor() },
   {
@@ -96,6 +106,16 @@ export const scenarios: Scenario[] = [
       await failDeletion(page);
       await pressButton(page, 'Sign out anyway');
       await page.getByText('couldn’t confirm').waitFor();
+    },
+  },
+  {
+    name: 'crash-recovery',
+    start: SIGNED_OUT,
+    async steps(page) {
+      await page.getByLabel('Email').waitFor();
+      await page.evaluate(CRASH_NEXT_SCREEN_SCRIPT);
+      await pressButton(page, 'Forgot password?');
+      await page.getByText('Something went wrong').waitFor();
     },
   },
 ];

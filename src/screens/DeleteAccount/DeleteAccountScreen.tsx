@@ -33,15 +33,17 @@ export function DeleteAccountScreen() {
     <Screen
       header={<StackHeader title={t('account.deletion.title')} />}
       footer={
-        <Button
-          variant="danger"
-          label={t('account.deletion.submit')}
-          isDisabled={!canDelete}
-          onPress={() => setHasStarted(true)}
-        />
+        <>
+          {!isOnline && <Notice icon="cloud-off-outline" message={t('account.deletion.offline')} />}
+          <Button
+            variant="danger"
+            label={t('account.deletion.submit')}
+            isDisabled={!canDelete}
+            onPress={() => setHasStarted(true)}
+          />
+        </>
       }
     >
-      {!isOnline && <Notice icon="cloud-off-outline" message={t('account.deletion.offline')} />}
       <Notice
         tone="warning"
         title={t('account.deletion.warningTitle')}

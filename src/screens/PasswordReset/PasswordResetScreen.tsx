@@ -1,24 +1,23 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { bindField } from '@/components/bindField';
 import { Button } from '@/components/Button';
+import { EmailField } from '@/components/EmailField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { passwordResetSchema } from '@/domain/credentials';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
+import type { RootScreenProps } from '@/navigation/types';
 import type { AuthResult } from '@/services/authResult';
 
-import { EmailField } from '../Welcome/EmailField';
 import { ResetMessage } from './ResetMessage';
 
-export function PasswordResetScreen({ route }: StaticScreenProps<{ email: string }>) {
+export function PasswordResetScreen({ route, navigation }: RootScreenProps<'PasswordReset'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { auth, crashReporter } = useServices();
   const [result, setResult] = useState<AuthResult | 'unexpected' | null>(null);
   const [submittedEmail, setSubmittedEmail] = useState('');

@@ -27,7 +27,7 @@ export function CreateAccountDialog({ email, onConfirm, onCancel }: CreateAccoun
       <AppText variant="bodyLarge" color="onSurfaceVariant">
         {t('account.create.message')}
       </AppText>
-      <AppText variant="titleLarge">{email}</AppText>
+      <AppText variant="titleMedium">{email}</AppText>
       <AppText color="onSurfaceVariant">{t('account.create.returningUser')}</AppText>
     </AppDialog>
   );

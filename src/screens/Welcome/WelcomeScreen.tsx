@@ -8,13 +8,13 @@ import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { bindField } from '@/components/bindField';
 import { Button } from '@/components/Button';
+import { EmailField } from '@/components/EmailField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { credentialsSchema, MIN_PASSWORD_LENGTH } from '@/domain/credentials';
 import { spacing } from '@/theme';
 
 import { CreateAccountDialog } from './CreateAccountDialog';
-import { EmailField } from './EmailField';
 import { Hero } from './Hero';
 import { OrDivider } from './OrDivider';
 import { PasswordField } from './PasswordField';

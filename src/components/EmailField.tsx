@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { TextField, type TextFieldProps } from '@/components/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 /** An email input on the gradient. `error` is a key of the text catalog. */
 export function EmailField({ error, ...fieldProps }: Omit<TextFieldProps, 'label'>) {
