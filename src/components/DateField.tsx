@@ -56,7 +56,7 @@ export function DateField({ suggestedDate, onChangeText, hint, ...fieldProps }: 
           locale={i18n.language}
           label={label}
           saveLabel={t('common.done')}
-          inputEnabled={false}
+          allowEditing={false}
           animationType="fade"
           startYear={1940}
           endYear={clock.now().getFullYear() + 10}

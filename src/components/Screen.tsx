@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -65,6 +66,12 @@ export function Screen({
         ) : (
           children
         )}
+        {!hasGradient && (
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            style={styles.fade}
+          />
+        )}
         <KeyboardStickyView offset={keyboardOffset} style={styles.overlay}>
           <ToastView />
           {floatingButton && <Button {...floatingButton} style={styles.floatingButton} />}
@@ -94,6 +101,14 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   buttonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   overlay: {
     position: 'absolute',
     left: spacing.lg,

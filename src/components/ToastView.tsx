@@ -51,5 +51,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.large,
   },
   message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  action: {
+    maxWidth: '45%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -50,15 +50,15 @@ export function getCountryAliases(code: string): string[] {
   );
 }
 
-/** Returns the matching codes in alphabetical order, with names that start with `query` first. */
+/** Returns exact matches, then names that start with `query`, then the rest, each from A to Z. */
 export function searchDestinations(query: string, language: string): string[] {
   const normalizedQuery = normalizeForSearch(query);
   return DESTINATION_CODES.flatMap((code) => {
     const aliases = getCountryAliases(code);
     if (!aliases.some((alias) => alias.includes(normalizedQuery))) return [];
     const name = normalizeForSearch(getCountryName(code, language));
-    const isBestMatch = name.startsWith(normalizedQuery) || aliases.includes(normalizedQuery);
-    return { code, sortKey: `${isBestMatch ? 0 : 1}${name}` };
+    const matchKinds = [aliases.includes(normalizedQuery), name.startsWith(normalizedQuery), true];
+    return { code, sortKey: `${matchKinds.indexOf(true)}${name}` };
   })
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ code }) => code);

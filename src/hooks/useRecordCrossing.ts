@@ -31,12 +31,12 @@ export function useRecordCrossing(): (direction: CrossingDirection) => void {
   }
 
   /** Every message within the Undo window offers Undo, so a later one doesn't take it away. */
-  function showTapToast(message: string) {
+  function showTapToast(message: string, undoLabel: string = t('common.undo')) {
     const tap = undoableTap.current;
     const expiresInMs = tap ? tap.tappedAt.getTime() + UNDO_WINDOW_MS - clock.now().getTime() : 0;
     const action =
       tap && expiresInMs > 0
-        ? { label: t('common.undo'), onPress: () => void undoTap(tap), expiresInMs }
+        ? { label: undoLabel, onPress: () => void undoTap(tap), expiresInMs }
         : undefined;
     showToast({ message, action, durationMs: UNDO_WINDOW_MS });
   }
@@ -65,6 +65,8 @@ export function useRecordCrossing(): (direction: CrossingDirection) => void {
       result.kind === 'DOUBLE_TAP'
         ? t('tap.doubleTap', { count: Math.ceil(result.waitMs / 1000) })
         : t(`tap.wrongDirection.${direction}`),
+      // A plain "Undo" would seem to apply to the ignored tap.
+      t('tap.undoFirstTap'),
     );
   };
 }

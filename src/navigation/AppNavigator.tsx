@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { AccountProvider } from '@/providers/AccountProvider';
+import { PendingDeletionGate } from '@/screens/DeleteAccount';
 import { PasswordResetScreen } from '@/screens/PasswordReset';
 import { WelcomeScreen } from '@/screens/Welcome';
 import type { AuthUser } from '@/services/auth';
@@ -26,7 +27,9 @@ export function AppNavigator() {
   }
   return (
     <AccountProvider key={user.id} user={user}>
-      <AccountNavigator />
+      <PendingDeletionGate>
+        <AccountNavigator />
+      </PendingDeletionGate>
     </AccountProvider>
   );
 }

@@ -47,9 +47,10 @@ export const tap = {
     ENTER_CANADA: 'Canada return saved at {{time}}',
   },
   savedWithoutLocation: 'Saved without location',
+  undoFirstTap: 'Undo first tap',
   undone: 'Crossing removed',
-  doubleTap_one: 'Ignored as a double tap. You can record another crossing in {{count}} second.',
-  doubleTap_other: 'Ignored as a double tap. You can record another crossing in {{count}} seconds.',
+  doubleTap_one: 'Ignored as a double tap. Next crossing in {{count}} second.',
+  doubleTap_other: 'Ignored as a double tap. Next crossing in {{count}} seconds.',
   wrongDirection: {
     EXIT_CANADA: 'Nothing saved: you’re already recorded as outside Canada.',
     ENTER_CANADA: 'Nothing saved: you’re already recorded as in Canada.',

@@ -32,6 +32,7 @@ export const tripEditor = {
   departure: { date: 'Departure date', time: 'Departure time' },
   return: { date: 'Return date', time: 'Return time' },
   returnHint: 'Leave empty if you’re still away',
+  timeHint: 'Optional',
   note: 'Note',
   method: 'Method',
   crossings: 'Recorded crossings',

@@ -30,6 +30,7 @@ export function TripEndFields({
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const dateField = bindField(form, `${end}.date`);
+  const timeField = bindField(form, `${end}.time`);
 
   return (
     <View style={[styles.fields, !isLargeText && styles.row]}>
@@ -48,7 +49,11 @@ export function TripEndFields({
         />
       </View>
       <View style={!isLargeText && styles.time}>
-        <TimeField {...bindField(form, `${end}.time`)} label={t(`tripEditor.${end}.time`)} />
+        <TimeField
+          {...timeField}
+          hint={timeField.value === '' ? t('tripEditor.timeHint') : undefined}
+          label={t(`tripEditor.${end}.time`)}
+        />
       </View>
     </View>
   );
