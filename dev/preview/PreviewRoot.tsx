@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from 'react-native';
+import { Button, StyleSheet, View } from 'react-native';
 
 import type { DevRuntime } from '../controls/createDevRuntime';
 import { DevApp } from '../controls/DevApp';
@@ -7,13 +7,13 @@ import { DevApp } from '../controls/DevApp';
 export function PreviewRoot({ runtime }: { runtime: DevRuntime }) {
   const [areControlsOpen, setAreControlsOpen] = useState(false);
   return (
-    <>
+    <View style={StyleSheet.absoluteFill}>
       <Button title="Dev controls" color="#3b3742" onPress={() => setAreControlsOpen(true)} />
       <DevApp
         runtime={runtime}
         areControlsOpen={areControlsOpen}
         onCloseControls={() => setAreControlsOpen(false)}
       />
-    </>
+    </View>
   );
 }
