@@ -9,6 +9,7 @@ import {
 } from '../../tests/support/phone';
 import { savePreferences, selectPreferences } from './preferencesSlice';
 import { selectTrips } from './records/selectors';
+import { selectIsOnline } from './sync';
 import { refreshToday, selectToday } from './todaySlice';
 
 const trip = createTrip();
@@ -35,6 +36,14 @@ test('today starts at the date of the clock and follows refreshToday', async () 
   phone.dispatch(refreshToday());
 
   expect(phone.select(selectToday)).toBe('2024-03-02');
+});
+
+test('the network status is followed while sync is stopped', async () => {
+  const phone = await openPhone();
+
+  phone.network.setOnline(false);
+
+  expect(phone.select(selectIsOnline)).toBe(false);
 });
 
 test('preferences survive a restart', async () => {

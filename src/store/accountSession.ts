@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 
 import { openPersistedStore } from './persistence/persistedStore';
 import { createAccountStorage } from './persistence/storedFormat';
+import { connectionSlice } from './sync/connectionSlice';
 import { startSyncEngine } from './sync/syncEngine';
 import type { SyncTask } from './sync/types';
 import { refreshToday } from './todaySlice';
@@ -54,6 +55,9 @@ async function createSession(userId: string, services: Services): Promise<Accoun
   const retrySync = () => syncEngine?.retry();
   const { store, close: closeStore } = await openPersistedStore({ services, userId, retrySync });
   store.dispatch(refreshToday());
+  const unsubscribeFromNetwork = services.network.subscribe((isOnline) => {
+    store.dispatch(connectionSlice.actions.networkReported(isOnline));
+  });
 
   function startSync(): void {
     if (!isClosed) syncEngine ??= startSyncEngine({ store, services, userId });
@@ -67,6 +71,7 @@ async function createSession(userId: string, services: Services): Promise<Accoun
   function close(): Promise<void> {
     isClosed = true;
     stopSync();
+    unsubscribeFromNetwork();
     return closeStore();
   }
 

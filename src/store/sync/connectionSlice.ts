@@ -17,10 +17,8 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState,
   reducers: {
-    networkChanged: (_connection, action: PayloadAction<{ isOnline: boolean }>) => ({
-      isOnline: action.payload.isOnline,
-      pullFailureCounts: {},
-    }),
+    networkReported: (connection, { payload: isOnline }: PayloadAction<boolean>) =>
+      isOnline === connection.isOnline ? connection : { isOnline, pullFailureCounts: {} },
     pullFailed({ pullFailureCounts }, { payload: name }: PayloadAction<CollectionName>) {
       pullFailureCounts[name] = (pullFailureCounts[name] ?? 0) + 1;
     },

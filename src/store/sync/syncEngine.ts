@@ -1,6 +1,5 @@
 import { COLLECTION_NAMES } from '@/domain/records/collections';
 
-import { connectionSlice } from './connectionSlice';
 import { startPull } from './pull';
 import { startPush } from './push';
 import { selectFirstPullStatus, selectSyncStatus } from './selectors';
@@ -22,7 +21,6 @@ export function startSyncEngine(context: SyncContext): SyncTask {
     if (wasOnline === false) services.remoteDatabase.reconnect();
     wasOnline = isOnline;
     stopTasks();
-    store.dispatch(connectionSlice.actions.networkChanged({ isOnline }));
     if (isOnline) {
       tasks = [...COLLECTION_NAMES.map((name) => startPull(context, name)), startPush(context)];
     }
