@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
 import { createInstance, type i18n } from 'i18next';
 
 import { en } from './en';

@@ -1,47 +1,87 @@
-import type { Page } from 'playwright-core';
+import { createScenarioProfile, createScenarioTrip } from '../records';
+import type { Scenario } from '../scenario';
+import { pressButton, scrollToText, waitForText } from '../steps';
 
-import { createTravellerHistory } from '../../seed/travellerHistory';
-import { SCENARIO_NOW, type Scenario } from '../scenario';
-
-const { profile } = createTravellerHistory(SCENARIO_NOW);
-
-function getExitButton(page: Page) {
-  return page.getByRole('button', { name: 'USA Entry' });
-}
-
-function waitForHome(page: Page) {
-  return getExitButton(page).waitFor();
-}
+const WITHOUT_TRIPS = { profile: [createScenarioProfile({})] };
 
 export const scenarios: Scenario[] = [
-  { name: 'home', steps: waitForHome },
-  { name: 'home-driver', start: { account: 'driver' }, steps: waitForHome },
+  { name: 'home', steps: (page) => waitForText(page, 'In Canada') },
   {
-    name: 'home-no-trips',
-    start: { account: 'new', records: { profile: [profile] } },
-    steps: (page) => page.getByText('Add your past trips').waitFor(),
+    name: 'home-driver',
+    start: { account: 'driver' },
+    steps: (page) => waitForText(page, 'In Canada'),
   },
+  { name: 'home-scrolled', steps: (page) => scrollToText(page, 'Absences in the last 5 years') },
   {
-    name: 'home-met',
-    start: {
-      records: { profile: [{ ...profile, prStartDate: '2022-06-01', temporaryStartDate: null }] },
-    },
-    steps: (page) => page.getByText('Day requirement met').first().waitFor(),
-  },
-  {
-    name: 'home-tapped-offline',
+    name: 'home-tap-offline',
     start: { isOffline: true },
     async steps(page) {
-      await getExitButton(page).click();
-      await page.getByText('USA entry saved').waitFor();
+      await pressButton(page, 'USA Entry');
+      await waitForText(page, 'USA entry saved');
     },
   },
   {
     name: 'home-location-denied',
     start: { locationMode: 'denied' },
     async steps(page) {
-      await getExitButton(page).click();
-      await page.getByText('Saved without location').waitFor();
+      await pressButton(page, 'USA Entry');
+      await waitForText(page, 'Saved without location');
     },
+  },
+  {
+    name: 'home-double-tap',
+    async steps(page) {
+      await pressButton(page, 'USA Entry');
+      await pressButton(page, 'Canada Return');
+      await waitForText(page, 'Ignored as a double tap');
+    },
+  },
+  {
+    name: 'home-past-trips',
+    start: { account: 'new', records: WITHOUT_TRIPS },
+    steps: (page) => waitForText(page, 'Add your past trips'),
+  },
+  {
+    name: 'home-met',
+    start: {
+      records: {
+        profile: [createScenarioProfile({ prStartDate: '2023-09-01', temporaryStartDate: null })],
+      },
+    },
+    steps: (page) => waitForText(page, 'Day requirement met'),
+  },
+  {
+    name: 'home-not-reachable',
+    start: {
+      records: {
+        profile: [
+          createScenarioProfile({
+            excludedPeriods: [{ startDate: '2026-01-01', endDate: '2031-12-31' }],
+          }),
+        ],
+      },
+    },
+    steps: (page) => waitForText(page, 'Not reachable within 6 years'),
+  },
+  {
+    name: 'home-write-error',
+    start: { storageFailure: 'write', isOffline: true },
+    async steps(page) {
+      await pressButton(page, 'USA Entry');
+      await waitForText(page, 'Not saved on this phone');
+    },
+  },
+  {
+    name: 'home-not-synced',
+    start: { remoteMode: 'FAILING' },
+    async steps(page) {
+      await pressButton(page, 'USA Entry');
+      await waitForText(page, 'Not synced');
+    },
+  },
+  {
+    name: 'home-overlap',
+    start: { records: { trips: [createScenarioTrip('2027-01-05', '2027-01-09')] } },
+    steps: (page) => waitForText(page, 'Two trips overlap'),
   },
 ];

@@ -1,0 +1,24 @@
+import type { ShareSheet } from '@/services/shareSheet';
+
+export interface FakeShareSheet extends ShareSheet {
+  sharedPdfs: { uri: string; fileName: string }[];
+  sharedCsvFiles: { text: string; fileName: string }[];
+  shouldFail: boolean;
+}
+
+export function createFakeShareSheet(): FakeShareSheet {
+  function recordShare<Share>(shares: Share[], share: Share): Promise<void> {
+    if (shareSheet.shouldFail) return Promise.reject(new Error('The share sheet failed to open'));
+    shares.push(share);
+    return Promise.resolve();
+  }
+
+  const shareSheet: FakeShareSheet = {
+    sharedPdfs: [],
+    sharedCsvFiles: [],
+    shouldFail: false,
+    sharePdf: (uri, fileName) => recordShare(shareSheet.sharedPdfs, { uri, fileName }),
+    shareCsv: (text, fileName) => recordShare(shareSheet.sharedCsvFiles, { text, fileName }),
+  };
+  return shareSheet;
+}
