@@ -3,6 +3,7 @@ import { toLocalDate } from '@/domain/dates';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { pullAccount, seedFakeAccount } from '../seed/seedFakeAccount';
 import { createTestRecords, TEST_ACCOUNTS } from '../seed/testAccounts';
+import { overrideFontScale } from './overrideFontScale';
 import { SCENARIO_NOW, type ScenarioStart } from './scenario';
 
 export async function createScenarioServices(start: ScenarioStart): Promise<FakeServices> {
@@ -20,7 +21,7 @@ export async function createScenarioServices(start: ScenarioStart): Promise<Fake
     services.auth.setUser(user);
   }
 
-  services.appShell.languageCodes = [start.language ?? 'en'];
+  overrideFontScale(start.fontScale ?? 1);
   services.location.mode = start.locationMode ?? 'granted';
   services.network.setOnline(!start.isOffline);
   services.remoteDatabase.setMode(start.remoteMode ?? 'CONNECTED');

@@ -25,8 +25,8 @@ export interface ScenarioStart {
   storageFailure?: 'read' | 'write';
   remoteMode?: Parameters<FakeServices['remoteDatabase']['setMode']>[0];
   locationMode?: LocationMode;
-  /** The phone's ISO 639 language code. */
-  language?: string;
+  /** The phone's text size, as layouts read it. */
+  fontScale?: number;
 }
 
 export interface Scenario {

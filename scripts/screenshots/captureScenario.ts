@@ -1,12 +1,13 @@
 import type { Browser, Page } from 'playwright-core';
 
 import { SCENARIO_TIME_ZONE, type Scenario } from '../../dev/screenshots/scenario';
-import { doubleTextSize } from './doubleTextSize';
+import { applyFontScale } from './applyFontScale';
 import type { Device, Options } from './options';
 import type { Preview } from './preview';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
 
+const LARGE_FONT_SCALE = 2;
 const STEP_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 90_000;
 /** Longer than the app's transitions, which run on timers that Playwright cannot fast-forward. */
@@ -18,13 +19,13 @@ export interface CaptureContext {
   options: Options;
 }
 
-async function openPage({ browser, preview, options }: CaptureContext, device: Device) {
+async function openPage({ browser, preview }: CaptureContext, device: Device) {
   const page = await browser.newPage({
     viewport: { width: device.width, height: device.height },
     deviceScaleFactor: 2,
     hasTouch: true,
     timezoneId: SCENARIO_TIME_ZONE,
-    locale: options.isFrench ? 'fr-CA' : 'en-CA',
+    locale: 'en-CA',
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
@@ -40,15 +41,25 @@ async function openPage({ browser, preview, options }: CaptureContext, device: D
   return page;
 }
 
+/** Runs in the page, after the steps, because they find controls by their English names. */
+function switchToFrench(): void {
+  window.fakeServices.appShell.languageCodes = ['fr'];
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 async function runScenario(page: Page, scenario: Scenario, { preview, options }: CaptureContext) {
-  const start = { language: options.isFrench ? 'fr' : 'en', ...scenario.start };
+  const start = { fontScale: options.isLargeText ? LARGE_FONT_SCALE : 1, ...scenario.start };
   await page.addInitScript(`window.scenarioStart = ${JSON.stringify(start)};`);
   await page.goto(preview.url, { timeout: LOAD_TIMEOUT_MS });
   await page.waitForFunction(() => window.fakeServices);
   await scenario.steps(page);
   // A phone has no pointer, so no control may keep its hover style.
   await page.mouse.move(-1, -1);
-  if (options.isLargeText) await page.evaluate(doubleTextSize);
+  if (options.isFrench) await page.evaluate(switchToFrench);
+  if (options.isLargeText) {
+    await page.waitForTimeout(TRANSITION_MS);
+    await page.evaluate(applyFontScale, LARGE_FONT_SCALE);
+  }
 }
 
 /** Writes one image per theme. After a failed step, the images show where the scenario stopped. */
