@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { radii, spacing } from '@/theme';
+import { LIMITED_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -21,7 +21,11 @@ export function AppDialog({ isVisible, title, children, buttons, onDismiss }: Ap
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="headlineSmall">
+          <AppText
+            role="heading"
+            variant="headlineSmall"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {title}
           </AppText>
           {children}

@@ -17,13 +17,15 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Short text at the end of the row. */
   value?: string;
+  /** At large text sizes, it moves under the subtitle together with `value`. */
+  figure?: ReactNode;
   trailing?: ReactNode;
   /** Colours the icon and the title. */
   color?: ColorRole;
   /** A detail of the row above it: lighter and shorter. */
   isSecondary?: boolean;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without `trailing`. */
+  /** Defaults to true for a pressable row without `figure` or `trailing`. */
   hasChevron?: boolean;
 }
 
@@ -34,11 +36,12 @@ export function ListRow({
   icon,
   leading,
   value,
+  figure,
   trailing,
   color,
   isSecondary = false,
   onPress,
-  hasChevron = onPress !== undefined && trailing === undefined,
+  hasChevron = onPress !== undefined && trailing === undefined && figure === undefined,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const valueText = value !== undefined && (
@@ -64,8 +67,10 @@ export function ListRow({
           </View>
         )}
         {isLargeText && valueText}
+        {isLargeText && figure}
       </View>
       {!isLargeText && valueText}
+      {!isLargeText && figure}
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} />}
     </View>

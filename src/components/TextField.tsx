@@ -73,6 +73,7 @@ export function TextField({
           }}
           style={[
             styles.input,
+            icon && styles.inputAfterIcon,
             inputProps.multiline && styles.multilineInput,
             { color: colors.onSurface, fontFamily: theme.fonts.bodyLarge.fontFamily },
           ]}
@@ -101,7 +102,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xxs,
-    columnGap: spacing.sm,
     borderWidth: BORDER_WIDTH,
     borderRadius: radii.pill,
   },
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  inputAfterIcon: { marginLeft: spacing.sm },
   multilineInput: {
     minHeight: 88,
     maxHeight: 200,

@@ -3,7 +3,14 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { CurrentToastContext, useToast } from '@/hooks/useToast';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
+import {
+  CONTROL_HEIGHT,
+  LIMITED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useAppTheme,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
@@ -20,7 +27,11 @@ export function ToastView() {
       entering={FadeIn.duration(150)}
       style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
     >
-      <AppText color="inverseOnSurface" style={styles.message}>
+      <AppText
+        color="inverseOnSurface"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
@@ -31,7 +42,11 @@ export function ToastView() {
           }}
           style={styles.action}
         >
-          <AppText variant="labelLarge" color="inversePrimary">
+          <AppText
+            variant="labelLarge"
+            color="inversePrimary"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {action.label}
           </AppText>
         </ScalePressable>

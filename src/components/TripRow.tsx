@@ -29,7 +29,7 @@ export function TripRow({ trip, showsYear = true }: { trip: Trip; showsYear?: bo
       title={formatTripDates(trip, { showsYear })}
       subtitle={isSameDay ? t('trips.sameDay', { destination }) : destination}
       badge={trip.method === 'MANUAL' && <Badge label={t('trips.method.MANUAL')} />}
-      trailing={<DaysAbsent count={countDaysAbsent(trip, today)} />}
+      figure={<DaysAbsent count={countDaysAbsent(trip, today)} />}
       onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
     />
   );
