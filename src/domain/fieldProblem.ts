@@ -8,6 +8,8 @@ export type FieldProblem =
         | 'dateRequired'
         | 'dateInvalid'
         | 'dateInFuture'
+        | 'dateInPast'
+        | 'afterApplicationDate'
         | 'endBeforeStart'
         | 'timeRequired'
         | 'timeInvalid'
@@ -29,6 +31,10 @@ export function checkDate(text: string): FieldProblem | undefined {
 
 export function checkPastDate(text: string, today: LocalDate): FieldProblem | undefined {
   return checkDate(text) ?? (text > today ? { code: 'dateInFuture' } : undefined);
+}
+
+export function checkUpcomingDate(text: string, today: LocalDate): FieldProblem | undefined {
+  return checkDate(text) ?? (text < today ? { code: 'dateInPast' } : undefined);
 }
 
 /** An invalid `startText` is a problem of the start field, not of this one. */

@@ -51,6 +51,16 @@ export const scenarios: Scenario[] = [
     steps: (page) => waitForText(page, 'Day requirement met'),
   },
   {
+    name: 'home-long-wait',
+    start: {
+      records: {
+        profile: [createScenarioProfile({ prStartDate: '2020-01-01', temporaryStartDate: null })],
+        trips: [createScenarioTrip('2023-02-01', '2025-02-01')],
+      },
+    },
+    steps: (page) => scrollToText(page, 'The wait is'),
+  },
+  {
     name: 'home-not-reachable',
     start: {
       records: {

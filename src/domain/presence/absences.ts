@@ -25,6 +25,11 @@ export function isUpcomingPlan(plan: DateRange, today: LocalDate): boolean {
   return plan.startDate >= today;
 }
 
-export function toTripDates(plan: DateRange): TripDates {
-  return { departureAt: plan.startDate, returnAt: plan.endDate };
+/** A plan is counted like a closed trip. */
+export function getPlanAbsentRange({ startDate, endDate }: DateRange): DayRange {
+  return getAbsentRange({ departureAt: startDate, returnAt: endDate }, toDayNumber(endDate));
+}
+
+export function countPlanDaysAbsent(plan: DateRange): number {
+  return countDays(getPlanAbsentRange(plan));
 }

@@ -1,4 +1,4 @@
-export { countDaysAbsent, isUpcomingPlan } from './absences';
+export { countDaysAbsent, countPlanDaysAbsent, isUpcomingPlan } from './absences';
 export {
   estimateApplicationDate,
   type ApplicationDateEstimate,

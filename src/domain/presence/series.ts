@@ -1,5 +1,5 @@
-import { fromDayNumber, type LocalDate } from '../dates';
-import type { DayRange } from './dayRange';
+import { fromDayNumber, toDayNumber, type LocalDate } from '../dates';
+import { countDays, type DayRange } from './dayRange';
 import { getWindow, REQUIRED_DAYS } from './rules';
 import type { Timeline } from './timeline';
 
@@ -15,8 +15,20 @@ export interface ShortfallPeriod {
 /** Returns the window of every reference day of `timeline`. Index 0 is today's. */
 export function listWindows(timeline: Timeline): DayRange[] {
   const windows: DayRange[] = [];
-  for (let day = timeline.today; day <= timeline.range.end; day++) windows.push(getWindow(day));
+  let day = timeline.today;
+  while (day <= timeline.range.end) {
+    // The window's length changes only on March 1, so one date calculation serves a whole year.
+    const windowLength = countDays(getWindow(day));
+    const endDay = Math.min(findNextMarchFirst(day), timeline.range.end + 1);
+    for (; day < endDay; day++) windows.push({ start: day - windowLength, end: day });
+  }
   return windows;
+}
+
+function findNextMarchFirst(day: number): number {
+  const year = Number(fromDayNumber(day).slice(0, 4));
+  const marchFirst = toDayNumber(`${year}-03-01`);
+  return marchFirst > day ? marchFirst : toDayNumber(`${year + 1}-03-01`);
 }
 
 /** `totals[0]` is the total on `firstDay`. */

@@ -1,12 +1,7 @@
-import {
-  estimateApplicationDate,
-  type ApplicationDateEstimate,
-  type ApplicationDateQuery,
-} from './applicationDate';
 import type { DayRange } from './dayRange';
 import { estimateFromTimeline } from './estimatePresence';
 import { findShortfallPeriods, listWindows, type ShortfallPeriod } from './series';
-import { createTimeline, type Timeline } from './timeline';
+import { createScenarioTimelines, type Timeline } from './timeline';
 import { countEligibleDays } from './totals';
 import type { PresenceEstimate, PresenceInput } from './types';
 
@@ -23,19 +18,14 @@ export interface Simulation {
   withoutPlans: Scenario;
   /** How many days later the plans make `eligibilityDate`. Null if either date is null. */
   shiftDays: number | null;
-  /** Null if no `applicationQuery` was given. */
-  application: ApplicationDateEstimate | null;
 }
 
 /** Returns every figure of the Simulator. To preview an unsaved plan, add it to `plannedTrips`. */
-export function simulatePresence(
-  input: PresenceInput,
-  applicationQuery?: ApplicationDateQuery | null,
-): Simulation {
-  const timeline = createTimeline(input);
-  const windows = listWindows(timeline);
-  const withPlans = projectScenario(timeline, windows);
-  const withoutPlans = projectScenario(createTimeline({ ...input, plannedTrips: [] }), windows);
+export function simulatePresence(input: PresenceInput): Simulation {
+  const timelines = createScenarioTimelines(input);
+  const windows = listWindows(timelines.withPlans);
+  const withPlans = projectScenario(timelines.withPlans, windows);
+  const withoutPlans = projectScenario(timelines.withoutPlans, windows);
   return {
     withPlans,
     withoutPlans,
@@ -43,7 +33,6 @@ export function simulatePresence(
       withPlans.waitDays === null || withoutPlans.waitDays === null
         ? null
         : withPlans.waitDays - withoutPlans.waitDays,
-    application: applicationQuery ? estimateApplicationDate(input, applicationQuery) : null,
   };
 }
 

@@ -1,6 +1,6 @@
 import { addYearsToDayNumber, getLocalDate, toDayNumber } from '../dates';
-import { getAbsentRange, getOpenReturnDay, isUpcomingPlan, toTripDates } from './absences';
-import { toDayRange, type DayRange } from './dayRange';
+import { getAbsentRange, getOpenReturnDay, getPlanAbsentRange, isUpcomingPlan } from './absences';
+import { countDays, toDayRange, type DayRange } from './dayRange';
 import { getWindow, PROJECTION_YEARS } from './rules';
 import type { PresenceInput } from './types';
 
@@ -23,11 +23,32 @@ export interface Timeline {
 }
 
 /** `range` defaults to the days from the start of today's window to the end of the projection. */
-export function createTimeline(input: PresenceInput, range?: DayRange): Timeline {
+export function createTimeline(input: PresenceInput, range = getProjectionRange(input)): Timeline {
+  const states = createRecordedStates(input, range);
+  markPlans(states, range, input);
+  return indexStates(states, range, input);
+}
+
+/** Equals `createTimeline` with and without `plannedTrips`, but reads the trips only once. */
+export function createScenarioTimelines(input: PresenceInput) {
+  const range = getProjectionRange(input);
+  const recordedStates = createRecordedStates(input, range);
+  const plannedStates = recordedStates.slice();
+  markPlans(plannedStates, range, input);
+  return {
+    withPlans: indexStates(plannedStates, range, input),
+    withoutPlans: indexStates(recordedStates, range, input),
+  };
+}
+
+function getProjectionRange(input: PresenceInput): DayRange {
   const today = toDayNumber(input.today);
-  range ??= { start: getWindow(today).start, end: addYearsToDayNumber(today, PROJECTION_YEARS) };
+  return { start: getWindow(today).start, end: addYearsToDayNumber(today, PROJECTION_YEARS) };
+}
+
+function indexStates(states: Uint8Array, range: DayRange, input: PresenceInput): Timeline {
+  const today = toDayNumber(input.today);
   const firstDay = range.start;
-  const states = createDayStates(input, range);
   const presentPrefixSums = createPrefixSums(states, PRESENT);
 
   const countPresentDays = (start: number, end: number) => {
@@ -52,25 +73,31 @@ export function createTimeline(input: PresenceInput, range?: DayRange): Timeline
 }
 
 /** Returns one state for each day of `range`. Absences overwrite excluded periods. */
-function createDayStates(input: PresenceInput, range: DayRange): Uint8Array {
-  const firstDay = range.start;
-  const states = new Uint8Array(Math.max(0, range.end - firstDay));
-  const setState = ({ start, end }: DayRange, state: number) => {
-    // `fill` reads a negative index from the end of the array, so neither index may be negative.
-    if (end > start && end > firstDay) {
-      states.fill(state, Math.max(0, start - firstDay), end - firstDay);
-    }
-  };
-
+function createRecordedStates(input: PresenceInput, range: DayRange): Uint8Array {
+  const states = new Uint8Array(countDays(range));
   const openReturnDay = getOpenReturnDay(input);
-  const plans = input.plannedTrips.filter((plan) => isUpcomingPlan(plan, input.today));
-  for (const period of input.excludedPeriods) setState(toDayRange(period), EXCLUDED);
-  for (const trip of input.trips.concat(plans.map(toTripDates))) {
+  for (const period of input.excludedPeriods) setState(states, range, toDayRange(period), EXCLUDED);
+  for (const trip of input.trips) {
     // A same-day trip has no absent day, and comparing its dates costs less than parsing them.
     if (trip.returnAt?.startsWith(getLocalDate(trip.departureAt))) continue;
-    setState(getAbsentRange(trip, openReturnDay), ABSENT);
+    setState(states, range, getAbsentRange(trip, openReturnDay), ABSENT);
   }
   return states;
+}
+
+function markPlans(states: Uint8Array, range: DayRange, input: PresenceInput): void {
+  for (const plan of input.plannedTrips) {
+    if (isUpcomingPlan(plan, input.today))
+      setState(states, range, getPlanAbsentRange(plan), ABSENT);
+  }
+}
+
+/** `states` covers `range`. The part of `days` outside `range` is ignored. */
+function setState(states: Uint8Array, range: DayRange, days: DayRange, state: number): void {
+  // `fill` reads a negative index from the end of the array, so neither index may be negative.
+  if (days.end > days.start && days.end > range.start) {
+    states.fill(state, Math.max(0, days.start - range.start), days.end - range.start);
+  }
 }
 
 /** Element `n` of the result is the number of times `state` occurs before index `n`. */

@@ -62,6 +62,8 @@ export const validation = {
   dateRequired: 'Enter a date.',
   dateInvalid: 'Enter a real date as year-month-day, like 2024-05-31.',
   dateInFuture: 'This date is in the future.',
+  dateInPast: 'Choose today or a later date.',
+  afterApplicationDate: 'This is after the day you want to apply.',
   endBeforeStart: 'The end date is before the start date.',
   timeInvalid: 'Use 24-hour time, like 17:30.',
   timeRequired: 'Enter the time of this crossing.',

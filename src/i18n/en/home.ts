@@ -4,6 +4,7 @@ export const home = {
   outsideSince: 'Outside since {{date}}',
   ofRequiredDays: 'of {{requiredDays, number}} days',
   progressLabel: '{{eligibleDays, number}} of {{requiredDays, number}} eligible days, estimated',
+  howCounted: 'How this is counted',
   requirementMet: 'Day requirement met',
   requirementMetMessage:
     'By this estimate you have the days. Taxes, language and other conditions also apply.',
@@ -28,11 +29,31 @@ export const home = {
     title: 'Add your past trips',
     message: 'Until you do, every day counts as a day in Canada, so this total may be too high.',
     add: 'Add a trip',
+    import: 'Import',
     none: 'I have none',
     confirmTitle: 'No past trips?',
     confirmMessage:
       'Confirm that you haven’t left Canada since {{date}}, apart from the trips already in the app. Day trips count too.',
     confirm: 'Confirm',
+  },
+};
+
+/** Keyed by the main reason. `waitDays` is always 2 or more. */
+export const wait = {
+  longer: {
+    DAYS_LEAVE_WINDOW:
+      'The wait is {{waitDays, number}} days, not {{daysRemaining, number}}, because older days drop out of the five-year window as you add new ones.',
+    FUTURE_ABSENCE:
+      'The wait is {{waitDays, number}} days, not {{daysRemaining, number}}, because your coming days outside Canada don’t count.',
+    FUTURE_EXCLUDED_PERIOD:
+      'The wait is {{waitDays, number}} days, not {{daysRemaining, number}}, because the coming days of an excluded period don’t count.',
+  },
+  notReachable: {
+    DAYS_LEAVE_WINDOW:
+      'There is no date yet because older days drop out of the five-year window as you add new ones.',
+    FUTURE_ABSENCE: 'There is no date yet because your coming days outside Canada don’t count.',
+    FUTURE_EXCLUDED_PERIOD:
+      'There is no date yet because the coming days of an excluded period don’t count.',
   },
 };
 

@@ -1,5 +1,7 @@
 export const trips = {
   addTrip: 'Add trip',
+  importTrips: 'Import trips',
+  views: { LIST: 'List', CALENDAR: 'Calendar' },
   emptyTitle: 'Your travel history',
   emptyMessage: 'No trips yet — tap USA Entry on Home or add a past trip.',
   ongoingDates: '{{date}} – ongoing',
@@ -24,6 +26,27 @@ export const trips = {
   allCountries: 'All countries',
   noCountryTitle: 'No country found',
   noCountryMessage: 'Check the spelling, or try the first few letters.',
+};
+
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  backToToday: 'Back to this month',
+  dayLabel: '{{date}}: {{kind}}',
+  todayLabel: 'Today, {{date}}: {{kind}}',
+  kinds: {
+    IN_CANADA: 'In Canada',
+    TRAVEL_DAY: 'Travel day',
+    ABSENT: 'Absent',
+    PLANNED: 'Planned',
+    EXCLUDED: 'Excluded period',
+    BEFORE_STATUS: 'Before your status began',
+    FUTURE: 'Nothing planned',
+  },
+  hint: 'A travel day counts as a day in Canada. Tap a day to open its trip.',
+  tappedTrip: '{{destination}} · left at {{time}}',
 };
 
 export const tripEditor = {

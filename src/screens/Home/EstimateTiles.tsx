@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InfoTile, TileRow } from '@/components/InfoTile';
 import { Notice } from '@/components/Notice';
 import { REQUIRED_DAYS } from '@/domain/presence';
+import { useEligibilityDateText } from '@/hooks/useEligibilityDateText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/store/hooks';
 import { selectPresenceEstimate } from '@/store/presence/selectors';
@@ -10,7 +11,8 @@ import { selectOpenTrip } from '@/store/trips/selectors';
 
 export function EstimateTiles() {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const formatEligibilityDate = useEligibilityDateText();
   const isOutside = useAppSelector(selectOpenTrip) !== undefined;
   const { eligibleDays, eligibilityDate, daysRemaining, progress, isRequirementMet } =
     useAppSelector(selectPresenceEstimate);
@@ -43,7 +45,7 @@ export function EstimateTiles() {
     <TileRow>
       <InfoTile
         label={t('home.earliestDate')}
-        value={eligibilityDate ? formatDate(eligibilityDate) : t('home.notReachable')}
+        value={formatEligibilityDate(eligibilityDate)}
         caption={isOutside ? t('home.ifYouReturnToday') : t('home.ifYouStay')}
       />
       <InfoTile

@@ -37,6 +37,7 @@ export function PastTripsPrompt() {
         message={t('home.pastTrips.message')}
         actions={[
           { label: t('home.pastTrips.none'), onPress: () => setIsConfirming(true) },
+          { label: t('home.pastTrips.import'), onPress: () => navigation.navigate('Import') },
           { label: t('home.pastTrips.add'), onPress: () => navigation.navigate('TripEditor') },
         ]}
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -5,16 +6,22 @@ import { AppText } from '@/components/AppText';
 import { GradientBackground } from '@/components/GradientBackground';
 import { Icon } from '@/components/Icon';
 import { ProgressRing } from '@/components/ProgressRing';
+import { ScalePressable } from '@/components/ScalePressable';
 import { REQUIRED_DAYS } from '@/domain/presence';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAppSelector } from '@/store/hooks';
 import { selectPresenceEstimate } from '@/store/presence/selectors';
 import { selectToday } from '@/store/todaySlice';
 import { selectOpenTrip } from '@/store/trips/selectors';
-import { radii, spacing, useAppTheme } from '@/theme';
+import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
 
 /** Below this window height, a smaller ring keeps the whole card above the crossing button. */
 const COMPACT_WINDOW_HEIGHT = 700;
+
+const RING_SIZES = {
+  compact: { size: 148, countVariant: 'displayMedium', longCountVariant: 'displaySmall' },
+  regular: { size: 188, countVariant: 'displayLarge', longCountVariant: 'displayMedium' },
+} as const;
 
 function StatusPill() {
   const { t } = useTranslation();
@@ -27,7 +34,7 @@ function StatusPill() {
   return (
     <View style={[styles.status, { backgroundColor: colors.gradientScrim }]}>
       <Icon name={departureAt ? 'map-marker-path' : 'map-marker'} color="onGradient" size={16} />
-      <AppText variant="labelMedium" color="onGradient" style={styles.statusText}>
+      <AppText variant="labelMedium" color="onGradient" style={styles.wrappingText}>
         {departureAt
           ? t('home.outsideSince', { date: formatDate(departureAt, patternName) })
           : t('home.inCanada')}
@@ -38,9 +45,11 @@ function StatusPill() {
 
 export function ProgressCard() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatNumber } = useFormatter();
   const { eligibleDays, progress } = useAppSelector(selectPresenceEstimate);
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { size, countVariant, longCountVariant } = RING_SIZES[isCompact ? 'compact' : 'regular'];
   const requiredDays = REQUIRED_DAYS;
 
   return (
@@ -48,11 +57,11 @@ export function ProgressCard() {
       <StatusPill />
       <ProgressRing
         progress={progress}
-        size={isCompact ? 156 : 188}
+        size={size}
         label={t('home.progressLabel', { eligibleDays, requiredDays })}
       >
         <AppText
-          variant={isCompact ? 'displayMedium' : 'displayLarge'}
+          variant={eligibleDays < 1000 ? countVariant : longCountVariant}
           color="onGradient"
           allowFontScaling={false}
         >
@@ -62,19 +71,38 @@ export function ProgressCard() {
           {t('home.ofRequiredDays', { requiredDays })}
         </AppText>
       </ProgressRing>
+      <ScalePressable onPress={() => navigation.navigate('CountDetail')} style={styles.link}>
+        <AppText variant="labelMedium" color="onGradient" isCentered style={styles.wrappingText}>
+          {t('home.howCounted')}
+        </AppText>
+        <Icon name="chevron-right" color="onGradient" size={18} />
+      </ScalePressable>
     </GradientBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.md, padding: spacing.lg, borderRadius: radii.large },
+  card: {
+    alignItems: 'center',
+    padding: spacing.lg,
+    paddingBottom: spacing.xxs,
+    borderRadius: radii.large,
+  },
   status: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
+    marginBottom: spacing.md,
     borderRadius: radii.card,
   },
-  statusText: { flexShrink: 1 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  wrappingText: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { OverlapNotice } from '@/components/OverlapNotice';
 import { Screen } from '@/components/Screen';
+import { WaitNotice } from '@/components/WaitNotice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { CrossingButton } from './CrossingButton';
@@ -30,6 +31,7 @@ export function HomeScreen() {
       <ProgressCard />
       <PastTripsPrompt />
       <EstimateTiles />
+      <WaitNotice />
       <RecentTravel />
       {isLargeText && <GuidanceLink />}
     </Screen>

@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackHeader } from '@/components/StackHeader';
 import { TextField } from '@/components/TextField';
+import type { PlannedTrip } from '@/domain/records/plannedTrip';
 import { MAX_NOTE_LENGTH } from '@/domain/records/trip';
 import type { TripWithCrossings } from '@/domain/trips/tripForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -25,10 +26,16 @@ import { DatesSummary } from './DatesSummary';
 import { TripEndFields } from './TripEndFields';
 import { useTripForm } from './useTripForm';
 
-/** `original` is undefined for a new trip. */
-export function TripForm({ original }: { original: TripWithCrossings | undefined }) {
+interface TripFormProps {
+  /** Undefined for a new trip. */
+  original: TripWithCrossings | undefined;
+  /** The plan that fills in a new trip, and that saving the trip removes. */
+  plan: PlannedTrip | undefined;
+}
+
+export function TripForm({ original, plan }: TripFormProps) {
   const { t } = useTranslation();
-  const { form, submitForm, startNextTrip } = useTripForm(original);
+  const { form, submitForm, startNextTrip } = useTripForm(original, plan);
   const guard = useDiscardGuard(form.dirty);
   const [isDeleting, setIsDeleting] = useState(false);
   const departureInput = useRef<TextInput>(null);
@@ -86,7 +93,7 @@ export function TripForm({ original }: { original: TripWithCrossings | undefined
         form={form}
         end="departure"
         dateInputRef={departureInput}
-        autoFocus={!original}
+        autoFocus={!original && !plan}
         onDateTyped={original ? undefined : () => returnInput.current?.focus()}
       />
       <TripEndFields form={form} end="return" dateInputRef={returnInput} />

@@ -17,6 +17,12 @@ export function TripEditorScreen({ route }: RootScreenProps<'TripEditor'>) {
   const trip = useAppSelector((state) =>
     tripId === undefined ? undefined : selectRecordById(state, 'trips', tripId),
   );
+  const plannedTripId = route.params?.plannedTripId;
+  const plan = useAppSelector((state) =>
+    plannedTripId === undefined
+      ? undefined
+      : selectRecordById(state, 'plannedTrips', plannedTripId),
+  );
   const crossings = useAppSelector(selectCrossings);
   const original = useMemo(
     () => trip && { trip, crossings: findTripCrossings(trip, crossings) },
@@ -34,5 +40,5 @@ export function TripEditorScreen({ route }: RootScreenProps<'TripEditor'>) {
       </Screen>
     );
   }
-  return <TripForm key={tripId} original={original} />;
+  return <TripForm key={tripId} original={original} plan={plan} />;
 }

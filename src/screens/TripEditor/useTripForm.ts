@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createPlanReplacementChanges, toTripEntry } from '@/domain/plans/startedPlan';
+import type { PlannedTrip } from '@/domain/records/plannedTrip';
 import { DEFAULT_DESTINATION } from '@/domain/records/trip';
 import { checkTripForm } from '@/domain/trips/checkTripForm';
 import { createTripSaveChanges } from '@/domain/trips/tripChanges';
@@ -20,16 +22,21 @@ import { useTripText } from '@/hooks/useTripText';
 import { useAppSelector } from '@/store/hooks';
 import { selectRequiredProfile } from '@/store/presence/selectors';
 import { selectTrips } from '@/store/records/selectors';
+import { selectToday } from '@/store/todaySlice';
 
 const EMPTY_ENTRY = { departure: EMPTY_TRIP_END, return: EMPTY_TRIP_END, note: '' };
 
-export function useTripForm(original: TripWithCrossings | undefined) {
+export function useTripForm(
+  original: TripWithCrossings | undefined,
+  plan: PlannedTrip | undefined,
+) {
   const { t } = useTranslation();
   const { clock, idGenerator } = useServices();
   const { formatTripDates } = useTripText();
   const saveRecords = useSaveRecords();
   const showToast = useToast();
   const profile = useAppSelector(selectRequiredProfile);
+  const today = useAppSelector(selectToday);
   const trips = useAppSelector(selectTrips);
 
   // The id outlives a failed write, so that saving again doesn't create a second trip.
@@ -37,7 +44,11 @@ export function useTripForm(original: TripWithCrossings | undefined) {
   const [initialValues] = useState<TripFormValues>(() =>
     original
       ? toTripFormValues(original)
-      : { ...EMPTY_ENTRY, destination: DEFAULT_DESTINATION, reason: profile.defaultReason },
+      : {
+          ...(plan ? toTripEntry(plan, today) : EMPTY_ENTRY),
+          destination: DEFAULT_DESTINATION,
+          reason: profile.defaultReason,
+        },
   );
 
   const applyEdits = (values: TripFormValues) =>
@@ -49,7 +60,12 @@ export function useTripForm(original: TripWithCrossings | undefined) {
   async function saveTrip(values: TripFormValues): Promise<boolean> {
     const trip = createTripFromForm(applyEdits(values), tripId, original?.trip);
     const crossings = original?.crossings ?? [];
-    const isStored = await saveRecords(createTripSaveChanges({ trip, crossings }));
+    const tripChanges = createTripSaveChanges({ trip, crossings });
+    const planChanges = plan && createPlanReplacementChanges(plan, trip, profile);
+    const isStored = await saveRecords({
+      upsert: { ...tripChanges.upsert, ...planChanges?.upsert },
+      remove: { ...tripChanges.remove, ...planChanges?.remove },
+    });
     if (isStored) showToast({ message: t('tripEditor.saved', { dates: formatTripDates(trip) }) });
     return isStored;
   }
