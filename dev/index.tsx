@@ -5,10 +5,12 @@ import { useEffect, useState } from 'react';
 
 import { deviceAuthPersistence } from '@/services/authPersistence';
 import { createServices } from '@/services/createServices';
+import { deviceFiles } from '@/services/files';
 
 import { createDevRuntime } from './controls/createDevRuntime';
 import { DevApp } from './controls/DevApp';
 import { connectEmulators } from './emulators';
+import { FakeDocumentStore } from './FakeDocumentStore';
 import { createFakeGoogleSignIn } from './fakes/fakeGoogleSignIn';
 
 // The emulators run on the computer that serves this bundle.
@@ -18,6 +20,7 @@ const firebaseClients = connectEmulators(metroHost, deviceAuthPersistence);
 const runtime = createDevRuntime(
   {
     ...createServices(firebaseClients, { googleClientIds: {} }),
+    documentStore: new FakeDocumentStore(deviceFiles),
     googleSignIn: createFakeGoogleSignIn(),
   },
   firebaseClients.firestore,

@@ -1,11 +1,21 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-/** Each method rejects if the file can't be written or the sheet can't be opened. */
+import { deviceFiles } from './files';
+
+/** A share rejects if the file can't be written or the sheet can't be opened. */
 export interface ShareSheet {
   /** `fileName` must be free of path separators. */
   sharePdf(uri: string, fileName: string): Promise<void>;
   shareCsv(text: string, fileName: string): Promise<void>;
+  /** Removes the copy that the last share left in the cache. */
+  removeSharedFile(): void;
+}
+
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+
+function removeSharedFile(): void {
+  deviceFiles.removeDirectory(getSharedDirectory().uri);
 }
 
 /**
@@ -13,8 +23,8 @@ export interface ShareSheet {
  * still be reading it when the sheet closes, so it is removed at the next share.
  */
 function createSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  removeSharedFile();
+  const directory = getSharedDirectory();
   directory.create();
   return new File(directory, fileName);
 }
@@ -31,4 +41,6 @@ export const deviceShareSheet: ShareSheet = {
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
+
+  removeSharedFile,
 };

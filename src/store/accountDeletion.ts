@@ -1,6 +1,7 @@
 import type { Services } from '@/services/types';
 
 import { openAccountSession, type AccountSession } from './accountSession';
+import { eraseAccountFiles } from './documents/localFiles';
 
 /** A key with this prefix exists from the user's confirmation until the local data is erased. */
 const PENDING_KEY_PREFIX = 'pendingAccountDeletion/';
@@ -8,6 +9,7 @@ const PENDING_KEY_PREFIX = 'pendingAccountDeletion/';
 /** Erases everything that this phone holds for `userId`. The pending key must be removed last. */
 async function eraseLocalData(userId: string, session: AccountSession, services: Services) {
   await session.erase();
+  eraseAccountFiles(userId, services);
   await services.storage.multiRemove([PENDING_KEY_PREFIX + userId]);
 }
 

@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/types';
 
+import { startFileSync } from './documents/fileSync';
 import { openPersistedStore } from './persistence/persistedStore';
 import { createAccountStorage } from './persistence/storedFormat';
 import { connectionSlice } from './sync/connectionSlice';
@@ -49,10 +50,10 @@ export function openAccountSession(userId: string, services: Services): Promise<
 }
 
 async function createSession(userId: string, services: Services): Promise<AccountSession> {
-  let syncEngine: SyncTask | undefined;
+  let syncTasks: SyncTask[] = [];
   let isClosed = false;
 
-  const retrySync = () => syncEngine?.retry();
+  const retrySync = () => syncTasks.forEach((task) => task.retry());
   const { store, close: closeStore } = await openPersistedStore({ services, userId, retrySync });
   store.dispatch(refreshToday());
   const unsubscribeFromNetwork = services.network.subscribe((isOnline) => {
@@ -60,12 +61,14 @@ async function createSession(userId: string, services: Services): Promise<Accoun
   });
 
   function startSync(): void {
-    if (!isClosed) syncEngine ??= startSyncEngine({ store, services, userId });
+    if (isClosed || syncTasks.length > 0) return;
+    const context = { store, services, userId };
+    syncTasks = [startSyncEngine(context), startFileSync(context)];
   }
 
   function stopSync(): void {
-    syncEngine?.stop();
-    syncEngine = undefined;
+    for (const task of syncTasks) task.stop();
+    syncTasks = [];
   }
 
   function close(): Promise<void> {

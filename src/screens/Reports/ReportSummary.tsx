@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { EstimateDisclaimer } from '@/components/EstimateDisclaimer';
+import { InfoTile, TileRow } from '@/components/InfoTile';
+import { SectionHeader } from '@/components/SectionHeader';
+import { REQUIRED_DAYS } from '@/domain/presence';
+import type { ReportData } from '@/domain/reports/reportData';
+import { useFormatter } from '@/hooks/useFormatter';
+
+export function ReportSummary({ report: { sum, absences, crossings } }: { report: ReportData }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const totalName = sum.isEligibilityWindow ? 'eligibleDays' : 'rangeDays';
+  return (
+    <>
+      <SectionHeader title={t('reports.summary')} />
+      <TileRow>
+        <InfoTile
+          isHighlighted={sum.isEligibilityWindow}
+          label={t(`reports.${totalName}`)}
+          value={formatNumber(sum.eligibleDays)}
+          caption={t(`reports.${totalName}Caption`, { required: REQUIRED_DAYS })}
+        />
+        <InfoTile
+          label={t('reports.daysAbsent')}
+          value={formatNumber(sum.absenceDays)}
+          caption={t('reports.tripCount', { count: absences.length })}
+        />
+      </TileRow>
+      <AppText color="onSurfaceVariant" isCentered>
+        {absences.length > 0
+          ? t('reports.contents', { count: crossings.length })
+          : t('reports.noTrips')}
+      </AppText>
+      <EstimateDisclaimer />
+    </>
+  );
+}
