@@ -31,9 +31,11 @@ export function SimulationTiles({ input, simulation }: SimulationProps) {
   function describeShift(): string | undefined {
     if (input.plannedTrips.length === 0) return t('simulator.noPlansYet');
     if (shiftDays === null) return undefined;
-    return shiftDays === 0
-      ? t('simulator.noDelay')
-      : t('simulator.daysLater', { count: shiftDays });
+    if (shiftDays > 0) return t('simulator.daysLater', { count: shiftDays });
+    const [shortfall] = withPlans.shortfallPeriods;
+    return shortfall
+      ? t('simulator.shortFrom', { date: formatDate(shortfall.startDate) })
+      : t('simulator.noDelay');
   }
 
   return (

@@ -45,3 +45,14 @@ export function createCrossing({ occurredAt = '2023-05-01T09:00:00-04:00', ...ov
     ...overrides,
   };
 }
+
+/** The default has 30 days absent and starts after the default `now` of `renderApp`. */
+export function createPlan(overrides = {}) {
+  return {
+    id: `plan-${++lastId}`,
+    startDate: '2024-07-01',
+    endDate: '2024-08-01',
+    label: 'Summer',
+    ...overrides,
+  };
+}

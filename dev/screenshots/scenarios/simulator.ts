@@ -74,7 +74,7 @@ async function openCalendar(page: Page) {
 
 export const scenarios: Scenario[] = [
   createSimulatorScenario('simulator-plans', WITH_PLANS, 'days later'),
-  createSimulatorScenario('simulator-scrolled', WITH_PLANS, 'See your total'),
+  createSimulatorScenario('simulator-scrolled', WITH_PLANS, 'See how long'),
   createSimulatorScenario('simulator-empty', {}, 'no trips planned'),
   createSimulatorScenario(
     'simulator-shortfall',
@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
   ),
   createSimulatorScenario(
     'simulator-not-reachable',
-    { account: 'driver', records: { plannedTrips: [createPlan('2027-02-01', '2031-06-01', '')] } },
+    { records: { plannedTrips: [createPlan('2027-02-01', '2031-06-01', '')] } },
     'Without plans',
   ),
   createSimulatorScenario(

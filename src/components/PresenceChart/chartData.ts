@@ -20,7 +20,7 @@ export interface ChartPoint {
 export type ChartData = ReturnType<typeof createChartData>;
 
 /** Omits only the points that lie on the straight line between their neighbours. */
-export function findCorners(totals: readonly number[]): ChartPoint[] {
+function findCorners(totals: readonly number[]): ChartPoint[] {
   const corners: ChartPoint[] = [];
   totals.forEach((total, day) => {
     const previous = totals[day - 1];

@@ -3,6 +3,7 @@ export const simulator = {
   withPlans: 'With plans',
   ifYouReturnOn: 'if you return on {{date}}',
   noPlansYet: 'no trips planned',
+  shortFrom: 'but short from {{date}}',
   noDelay: 'no delay',
   daysLater_one: '{{count, number}} day later',
   daysLater_other: '{{count, number}} days later',
@@ -12,9 +13,9 @@ export const simulator = {
   emptyTitle: 'No trips planned',
   emptyMessage: 'See how a trip would move your date. Plans never change your recorded history.',
   expectedReturn: 'Expected return from this trip',
-  expectedReturnHint: 'Without a date, the Simulator assumes that you return today.',
+  expectedReturnHint: 'Leave empty if you return today',
   applicationDateTitle: 'I want to apply on this date',
-  applicationDateHint: 'See your total and how long you can be away',
+  applicationDateHint: 'See how long you can be away',
   shortfall: {
     causedByPlans: 'Your plans take you back under {{requiredDays, number}}',
     causedOtherwise: 'You go back under {{requiredDays, number}}',
@@ -26,7 +27,7 @@ export const simulator = {
   startedPlan: {
     message: 'This plan for {{dates}} is no longer counted, because its start date has passed.',
     record: 'Record as a trip',
-    useAsReturn: 'Expect me back {{date}}',
+    useAsReturn: 'Use {{date}} as my return',
     returnSaved: 'Expected return set to {{date}}',
   },
 };
@@ -102,7 +103,7 @@ export const countDetail = {
   halfCredit: 'Half of {{prePrDays, number}}, up to {{maxCredit, number}}',
   cappedCredit: 'Half of {{prePrDays, number}}, capped at {{maxCredit, number}}',
   noCredit: 'No temporary residence in this window',
-  total: 'Total',
+  total: 'Your total today',
   eligibleDays: 'Eligible days',
   roundedDown: 'Rounded down',
   excludedPeriods: 'Excluded periods',
@@ -112,7 +113,7 @@ export const countDetail = {
 };
 
 export const saferDates = {
-  title: 'When to apply',
+  title: 'Safer dates',
   withMargin: 'With your margin',
   atTotal: 'at {{total, number}} days',
   margin: 'Safety margin',

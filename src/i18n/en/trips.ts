@@ -45,7 +45,7 @@ export const calendar = {
     BEFORE_STATUS: 'Before your status began',
     FUTURE: 'Nothing planned',
   },
-  hint: 'A travel day counts as a day in Canada. Tap a day to open its trip.',
+  hint: 'Tap a day to open its trip. Travel days count as in Canada.',
   tappedTrip: '{{destination}} · left at {{time}}',
 };
 

@@ -43,8 +43,6 @@ export function PresenceSum() {
 
   return (
     <>
-      <StatusSection status="prePr" sum={prePr} />
-      <StatusSection status="pr" sum={pr} />
       <SectionHeader title={t('countDetail.total')} />
       <Card>
         <SumRow label={t('countDetail.prDays')} value={prDays} />
@@ -65,6 +63,8 @@ export function PresenceSum() {
           value={eligibleDays}
         />
       </Card>
+      <StatusSection status="pr" sum={pr} />
+      <StatusSection status="prePr" sum={prePr} />
     </>
   );
 }

@@ -33,17 +33,19 @@ export function StartedPlanNotice({ plan }: { plan: PlannedTrip }) {
     if (isStored) showToast({ message: t('simulator.startedPlan.returnSaved', { date }) });
   }
 
-  // A plan that is still under way would overlap the open trip, so it can't be recorded as well.
-  const mainAction =
-    openTrip && plan.endDate >= today
-      ? {
-          label: t('simulator.startedPlan.useAsReturn', { date }),
-          onPress: () => void saveExpectedReturn(openTrip),
-        }
-      : {
-          label: t('simulator.startedPlan.record'),
-          onPress: () => navigation.navigate('TripEditor', { plannedTripId: plan.id }),
-        };
+  const actions = [
+    { label: t('common.delete'), onPress: () => setIsDeleting(true) },
+    {
+      label: t('simulator.startedPlan.record'),
+      onPress: () => navigation.navigate('TripEditor', { plannedTripId: plan.id }),
+    },
+  ];
+  if (openTrip && plan.endDate >= today) {
+    actions.push({
+      label: t('simulator.startedPlan.useAsReturn', { date }),
+      onPress: () => void saveExpectedReturn(openTrip),
+    });
+  }
 
   return (
     <>
@@ -54,7 +56,7 @@ export function StartedPlanNotice({ plan }: { plan: PlannedTrip }) {
         message={t('simulator.startedPlan.message', {
           dates: formatDateRange(plan.startDate, plan.endDate),
         })}
-        actions={[{ label: t('common.delete'), onPress: () => setIsDeleting(true) }, mainAction]}
+        actions={actions}
       />
       {isDeleting && <DeletePlanDialog plan={plan} onCancel={() => setIsDeleting(false)} />}
     </>

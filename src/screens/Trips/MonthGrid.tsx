@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ScalePressable } from '@/components/ScalePressable';
@@ -14,6 +14,8 @@ import { LIMITED_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { DayMark } from './DayMark';
 
 const DAYS_PER_WEEK = 7;
+/** Below this window width, the grid takes room from the screen's padding for its targets. */
+const MIN_PADDED_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE + 2 * spacing.lg;
 
 /** Returns rows from Sunday to Saturday, with undefined for the days of other months. */
 function groupByWeek(days: CalendarDay[]): (CalendarDay | undefined)[][] {
@@ -36,6 +38,7 @@ export function MonthGrid({ days, onPressDay }: MonthGridProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useAppSelector(selectToday);
+  const overhang = useWindowDimensions().width < MIN_PADDED_WIDTH ? spacing.md : spacing.xxs;
   const weekdayNames = moment.localeData(t('formats.momentLocale')).weekdaysShort();
 
   function renderDay(day: CalendarDay | undefined, weekday: number) {
@@ -66,7 +69,7 @@ export function MonthGrid({ days, onPressDay }: MonthGridProps) {
   }
 
   return (
-    <View style={styles.grid}>
+    <View style={{ marginHorizontal: -overhang }}>
       <View aria-hidden style={styles.week}>
         {weekdayNames.map((name) => (
           <AppText
@@ -91,8 +94,6 @@ export function MonthGrid({ days, onPressDay }: MonthGridProps) {
 }
 
 const styles = StyleSheet.create({
-  // Seven targets need more than the padded width of a small phone.
-  grid: { marginHorizontal: -spacing.sm - spacing.xxs },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: spacing.xs },
   cell: { flex: 1, minHeight: MIN_TOUCH_SIZE },
