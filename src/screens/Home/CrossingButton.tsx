@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
-import { useRecordCrossing } from '@/hooks/useRecordCrossing';
+import { useCrossingHandler } from '@/hooks/useCrossingHandler';
 import { useAppSelector } from '@/store/hooks';
 import { selectNextDirection } from '@/store/trips/selectors';
 import { LIMITED_FONT_SCALE, radii, spacing, useAppTheme } from '@/theme';
@@ -17,7 +17,7 @@ const STYLE_BY_DIRECTION = {
 export function CrossingButton() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const recordCrossing = useRecordCrossing();
+  const recordCrossing = useCrossingHandler();
   const direction = useAppSelector(selectNextDirection);
   const { background, content, icon } = STYLE_BY_DIRECTION[direction];
 
