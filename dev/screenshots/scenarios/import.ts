@@ -43,6 +43,14 @@ export const scenarios: Scenario[] = [
   { name: 'import-not-text', steps: (page) => pasteText(page, '%PDF-1.7') },
   { name: 'import-date-order', steps: (page) => pasteText(page, '03/04/2025,05/04/2025') },
   { name: 'import-review-i94', steps: (page) => pasteText(page, I94_HISTORY) },
+  {
+    name: 'import-review-long',
+    steps: (page) =>
+      pasteText(
+        page,
+        `${SPREADSHEET}\n${'2025-06-03,2025-06-03,USA,Trucking\n'.repeat(4000)}2019-01-01,2019-01-05`,
+      ),
+  },
   { name: 'import-review-unknown', steps: (page) => pasteText(page, SPREADSHEET) },
   {
     name: 'import-review-rows',
@@ -72,7 +80,7 @@ export const scenarios: Scenario[] = [
       await importOneTrip(page);
       await pressButton(page, 'Done');
       await pressButton(page, 'Import trips');
-      await scrollToText(page, 'Open the I-94 website');
+      await waitForText(page, 'Your last import');
     },
   },
   { name: 'reminder-options', steps: openReminder },

@@ -26,13 +26,17 @@ const GAP = String.raw`[\s,./-]{1,3}`;
 const SEPARATOR = '[-/.‐‑–]';
 const WEEKDAY = String.raw`(?:mon|tue|wed|thu|fri|sat|sun|lun|mar|mer|jeu|ven|sam|dim)[a-z]{0,6}`;
 
+/** Keeps the list item "1 Feb 27, 2024" from being read as February 1, 2027. */
+const NO_YEAR_FOLLOWS = String.raw`(?!,?\s\d{4}(?!\d|${SEPARATOR}\d))`;
+
 const DATE_SOURCE = [
   String.raw`\d{4}${SEPARATOR}\d{1,2}${SEPARATOR}\d{1,2}`,
   String.raw`\d{1,2}${SEPARATOR}\d{1,2}${SEPARATOR}${YEAR}`,
   String.raw`(?:19|20)\d{2}[01]\d[0-3]\d`,
-  `${DAY}(?:${GAP})?${MONTH}(?:${GAP})?${YEAR}`,
+  String.raw`${DAY}(?:${GAP})?${MONTH}(?:${GAP})?\d{4}`,
+  String.raw`${DAY}[\s/-]?${MONTH}\.?[\s/-]?\d{2}${NO_YEAR_FOLLOWS}`,
   `${MONTH}${GAP}${DAY}${GAP}${YEAR}`,
-  String.raw`\d{4}${GAP}${MONTH}${GAP}${DAY}`,
+  String.raw`\d{4}[\s/-]${MONTH}\.?[\s/-]${DAY}`,
 ].join('|');
 
 /** Group 1 is the date and group 2 the time. */

@@ -10,6 +10,9 @@ export type ColumnRole =
   | 'reason'
   | 'note';
 
+/** Columns past this index are not examined. */
+export const MAX_COLUMN_COUNT = 100;
+
 const MAX_HEADER_LENGTH = 60;
 
 const START_PATTERN = /\b(from|start(ed)?|begin|du|debut)\b/;
@@ -47,4 +50,9 @@ export function getHeaderRole(header: string): ColumnRole | undefined {
   const hasDateWord = /\bdate\b/.test(words);
   if (!direction || (detailRole && !hasDateWord)) return detailRole;
   return !hasDateWord && /\b(time|heure)\b/.test(words) ? `${direction}Time` : direction;
+}
+
+export function isTripTableHeader(line: string): boolean {
+  const roles = line.split(/[\t;,|]/, MAX_COLUMN_COUNT).map(getHeaderRole);
+  return roles.includes('departure') && roles.includes('return') && !/\d/.test(line);
 }

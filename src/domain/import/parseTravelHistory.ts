@@ -2,14 +2,13 @@ import type { LocalDate } from '../dates';
 import { sortTrips } from '../trips/tripOrder';
 import { inferDateOrder } from './dateOrder';
 import { findDateTexts } from './dateText';
-import { getHeaderRole } from './headerRoles';
+import { isTripTableHeader } from './headerRoles';
 import { checkRowDates, checkRowDetails, isReversed } from './importRow';
 import { checkContent, MAX_ROW_COUNT } from './inputLimits';
 import { readI94 } from './readI94';
 import { readTable } from './readTable';
 import { scanI94 } from './scanI94';
 import { SAMPLE_ROW_COUNT, splitTable } from './splitTable';
-import { MAX_COLUMN_COUNT } from './tableColumns';
 import type {
   DateOrder,
   DateOrderQuestion,
@@ -29,11 +28,6 @@ export interface TravelHistory {
   /** Every row for the review, oldest first. Empty if the whole text has a problem. */
   rows: ImportRow[];
   format?: HistorySource['format'];
-}
-
-function isTripTableHeader(line: string): boolean {
-  const roles = line.split(/[\t;,|]/, MAX_COLUMN_COUNT).map(getHeaderRole);
-  return roles.includes('departure') && roles.includes('return') && !/\d/.test(line);
 }
 
 /** A line with two dates is a trip of a table, unless each date has its own I-94 type. */

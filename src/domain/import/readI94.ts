@@ -1,5 +1,6 @@
 import type { LocalDate } from '../dates';
 import { createEmptyRow } from './importRow';
+import { MAX_ROW_COUNT } from './inputLimits';
 import { scanI94, type I94Record } from './scanI94';
 import type { DateOrder, FileProblem, HistorySource, ImportRow } from './types';
 
@@ -75,6 +76,7 @@ function pairRecords(records: I94Record[], dateOrder: DateOrder): ImportRow[] {
 /** Reads a US CBP I-94 travel history, which has one crossing in each row. */
 export function readI94(lines: string[]): HistorySource | FileProblem {
   const { records, otherRows } = scanI94(lines);
+  if (records.length > MAX_ROW_COUNT) return { code: 'tooManyRows' };
   // A PDF copied column by column has all the dates, then all the types.
   const unreadableCount = otherRows.filter(({ kind }) => kind === 'unreadableRow').length;
   if (unreadableCount > records.length) return { code: 'scrambledI94' };

@@ -13,6 +13,7 @@ test.each([
   '20240227|20240302',
   'Feb 27, 2024,Mar 2, 2024',
   '"Tuesday, February 27th, 2024","Saturday, March 2nd, 2024"',
+  '1. Feb 27, 2024 - Mar 2, 2024 (Mexico)',
   'From 27 February 2024 to 2 March 2024',
   'du mar. 27 févr. 2024 au sam. 2 mars 2024',
   `My trips\n\n,,\nLEFT,RETURNED\n\n${DATES}\n,,`,

@@ -15,7 +15,23 @@ interface TableEntry {
   return?: WrittenDate;
 }
 
-function readEntry(tableRow: TableRow, columns: TableColumns, header: string[]): TableEntry {
+interface TableLayout {
+  header: string[];
+  columns: TableColumns;
+  getDestination: (text: string) => ImportRow['destination'];
+  getReason: (text: string) => ImportRow['reason'];
+}
+
+function memoize<Value>(parse: (text: string) => Value): (text: string) => Value {
+  const valueByText = new Map<string, Value>();
+  return (text) => {
+    if (!valueByText.has(text)) valueByText.set(text, parse(text));
+    return valueByText.get(text) as Value;
+  };
+}
+
+function readEntry(tableRow: TableRow, layout: TableLayout): TableEntry {
+  const { header, columns, getDestination, getReason } = layout;
   const { rowNumber, cells, sourceText } = tableRow;
   const getCell = (index: number | undefined) => (index === undefined ? '' : (cells[index] ?? ''));
   const departure = parseDateCell(getCell(columns.departure));
@@ -39,12 +55,12 @@ function readEntry(tableRow: TableRow, columns: TableColumns, header: string[]):
 
   const destinationText = getCell(columns.destination);
   if (destinationText !== '') {
-    row.destination = parseDestination(destinationText, columns.country !== undefined);
+    row.destination = getDestination(destinationText);
     if (row.destination === null) row.unknownDestination = destinationText;
   }
   const reasonText = getCell(columns.reason);
   if (reasonText !== '') {
-    row.reason = parseReason(reasonText);
+    row.reason = getReason(reasonText);
     if (row.reason === null) row.unknownReason = reasonText;
   }
   return { row, departure, return: returnDate };
@@ -82,9 +98,16 @@ export function readTable(rows: TableRow[]): HistorySource | FileProblem {
   const columns = findColumns(headerCells, dataRows);
   if ('code' in columns) return columns;
 
+  const layout: TableLayout = {
+    header: headerCells,
+    columns,
+    // A history repeats a few destinations and reasons thousands of times.
+    getDestination: memoize((text) => parseDestination(text, columns.country !== undefined)),
+    getReason: memoize(parseReason),
+  };
   const entries = [
     ...titleRows.map(readTitleEntry),
-    ...dataRows.map((row) => readEntry(row, columns, headerCells)),
+    ...dataRows.map((row) => readEntry(row, layout)),
   ];
   return {
     format: 'TABLE',

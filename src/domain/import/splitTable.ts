@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { findDateTexts, isDateCell, replaceDates } from './dateText';
+import { isTripTableHeader } from './headerRoles';
 import type { FileProblem } from './types';
 
 /** How many rows that are not empty decide the layout of a text. */
@@ -69,7 +70,12 @@ function splitFreeLine(line: string, index: number): TableRow {
 /** Returns the rows of `text` that are not empty. `sampleLines` are its first lines. */
 export function splitTable(text: string, sampleLines: string[]): TableRow[] | FileProblem {
   const sampleText = sampleLines.join('\n');
-  const delimiter = findDelimiter(sampleText, 2) ?? findDelimiter(sampleText, 1);
+  const isFreeText = () =>
+    !isTripTableHeader(sampleLines[0] ?? '') &&
+    sampleLines.some((line) => findDateTexts(line).length >= 2);
+  // A table of open trips has one date in each row.
+  const delimiter =
+    findDelimiter(sampleText, 2) ?? (isFreeText() ? undefined : findDelimiter(sampleText, 1));
   const rows = delimiter
     ? splitDelimitedText(text, delimiter)
     : text.split('\n').map(splitFreeLine);

@@ -1,12 +1,9 @@
 import { isDateCell } from './dateText';
 import { parseDestination } from './destinationText';
-import { getHeaderRole, type ColumnRole } from './headerRoles';
+import { getHeaderRole, MAX_COLUMN_COUNT, type ColumnRole } from './headerRoles';
 import { parseReason } from './reasonText';
 import { countDateCells, SAMPLE_ROW_COUNT, type TableRow } from './splitTable';
 import type { FileProblem } from './types';
-
-/** Columns past this index are not examined. */
-export const MAX_COLUMN_COUNT = 100;
 
 /** The index of each column that the table has. */
 export interface TableColumns extends Partial<Record<ColumnRole, number>> {

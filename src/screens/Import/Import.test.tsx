@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createProfile, createTrip } from '../../../tests/support/factories';
 import { advanceTime, renderApp } from '../../../tests/support/renderApp';
@@ -47,7 +47,7 @@ test('an offline import survives a restart and then syncs', async () => {
 
   await app.restart();
   expectEligibleDays('1,083');
-  app.services.network.setOnline(true);
+  act(() => app.services.network.setOnline(true));
   expect(await getSyncedTrips(app)).toHaveLength(2);
 });
 
@@ -94,6 +94,19 @@ test('typed text is kept after an error', async () => {
   await pressButton('Review trips');
   expect(screen.getByText(/No trip dates were found/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('last May')).toBeOnTheScreen();
+});
+
+test('a filter reaches a duplicate below thousands of new trips', async () => {
+  const text = '2023-04-03,2023-04-03\n'.repeat(3000) + '2023-05-01,2023-05-05';
+  await pasteText(text, { records: { profile: [createProfile()], trips: [createTrip()] } });
+  expect(screen.queryByText('Row 3,001')).not.toBeOnTheScreen();
+  await chooseOption('Duplicates (1)');
+  expect(screen.getByText('Row 3,001')).toBeOnTheScreen();
+});
+
+test('an empty clipboard says what to do', async () => {
+  await pasteText('');
+  expect(screen.getByText(/There is no copied text/)).toBeOnTheScreen();
 });
 
 describe('a departure without a return', () => {
@@ -173,5 +186,5 @@ test('an exported file is recognised as the stored trips', async () => {
   services.textFilePicker.content = services.shareSheet.sharedCsvFiles[0].text;
   await pressButton('Import trips');
   await pressButton(/Choose a file/);
-  expect(screen.getByText('Duplicates, not added again')).toBeOnTheScreen();
+  expect(screen.getByText('1 row, not added')).toBeOnTheScreen();
 });

@@ -6,14 +6,12 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { Screen } from '@/components/Screen';
-import { SectionedList } from '@/components/SectionedList';
 import { StackHeader } from '@/components/StackHeader';
 import { createTripFromRow, type ReviewedRow, type TravelHistory } from '@/domain/import';
 import type { Trip } from '@/domain/records/trip';
 import { useServices } from '@/hooks/useServices';
 
-import { ReviewRow } from './ReviewRow';
-import { ReviewSummary } from './ReviewSummary';
+import { ReviewList } from './ReviewList';
 import { RowEditor } from './RowEditor';
 import { useImportReview } from './useImportReview';
 
@@ -54,22 +52,7 @@ export function ReviewStep({ history, onSave, onBack }: ReviewStepProps) {
       header={<StackHeader title={t('importReview.title')} />}
       footer={footer}
     >
-      <SectionedList
-        sections={review.sections}
-        header={<ReviewSummary review={review} isI94={history.format === 'I94'} />}
-        getHeader={({ key, rows }) => ({
-          title: t(`importReview.sections.${key}`),
-          detail: t('importReview.rowCount', { count: rows.length }),
-        })}
-        getRowKey={({ index }) => String(index)}
-        renderRow={(reviewedRow) => (
-          <ReviewRow
-            reviewedRow={reviewedRow}
-            defaultDestination={defaults.destination}
-            onPress={() => setEditedRow(reviewedRow)}
-          />
-        )}
-      />
+      <ReviewList review={review} isI94={history.format === 'I94'} onPressRow={setEditedRow} />
       {editedRow && (
         <RowEditor
           reviewedRow={editedRow}

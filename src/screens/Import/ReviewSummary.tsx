@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DestinationRow } from '@/components/DestinationRow';
 import { EstimateDisclaimer } from '@/components/EstimateDisclaimer';
@@ -13,7 +12,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTripText } from '@/hooks/useTripText';
 import { useAppSelector } from '@/store/hooks';
 import { selectPresenceEstimate } from '@/store/presence/selectors';
-import { spacing } from '@/theme';
 
 import type { ImportReview } from './useImportReview';
 
@@ -32,9 +30,13 @@ export function ReviewSummary({ review, isI94 }: { review: ImportReview; isI94: 
   const needsReason = newRows.some((row) => row.reason === null);
 
   return (
-    <View style={styles.summary}>
+    <>
       <TileRow>
-        <InfoTile label={t('importReview.totalNow')} value={formatNumber(eligibleDays)} />
+        <InfoTile
+          label={t('importReview.totalNow')}
+          value={formatNumber(eligibleDays)}
+          caption={t('importReview.totalNowUnit', { count: eligibleDays })}
+        />
         <InfoTile
           isHighlighted
           label={t('importReview.totalAfter')}
@@ -96,8 +98,6 @@ export function ReviewSummary({ review, isI94 }: { review: ImportReview; isI94: 
           ]}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ summary: { gap: spacing.md, paddingTop: spacing.xs } });
