@@ -12,7 +12,7 @@ function getLengthGuessScore(questions, rank) {
   return score;
 }
 
-describe.each(['en'])('the %s bank', (language) => {
+describe.each(['en', 'fr'])('the %s bank', (language) => {
   const questions = getQuestions(language);
   const findIds = (predicate) => questions.filter(predicate).map(({ id }) => id);
 
@@ -78,5 +78,41 @@ describe.each(['en'])('the %s bank', (language) => {
   test('avoids subjects that change over time', () => {
     const staleSubjects = /Elizabeth|Charles III|NAFTA|ALENA|G8|Commonwealth|banknote|population/;
     expect(findIds((question) => staleSubjects.test(JSON.stringify(question)))).toEqual([]);
+  });
+});
+
+describe('the French translation', () => {
+  const englishQuestions = getQuestions('en');
+  const frenchQuestions = getQuestions('fr');
+
+  test('has the topic and correctIndex of each English question', () => {
+    const getSharedFields = ({ id, topic, correctIndex }) => ({ id, topic, correctIndex });
+    expect(frenchQuestions.map(getSharedFields)).toEqual(englishQuestions.map(getSharedFields));
+  });
+
+  test('has the same numbers in each option', () => {
+    const getNumbers = ({ options }) => options.map((option) => option.match(/\d+/g));
+    expect(frenchQuestions.map(getNumbers)).toEqual(englishQuestions.map(getNumbers));
+  });
+
+  test('leaves no prompt or explanation in English', () => {
+    const getTexts = ({ prompt, explanation }) => [prompt, explanation];
+    const englishTexts = englishQuestions.flatMap(getTexts);
+    expect(frenchQuestions.flatMap(getTexts).filter((text) => englishTexts.includes(text))).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ['a straight or English quotation mark', /['"“”]/],
+    ['a colon or guillemet without its no-break space', /[^\u00a0][:»]|«[^\u00a0]/],
+    ['a space before ?, ! or ;', /\s[?!;]/],
+  ])('has no text with %s', (_description, pattern) => {
+    const texts = frenchQuestions.flatMap(({ prompt, options, explanation }) => [
+      prompt,
+      ...options,
+      explanation,
+    ]);
+    expect(texts.filter((text) => pattern.test(text))).toEqual([]);
   });
 });

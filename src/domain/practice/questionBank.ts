@@ -1,4 +1,5 @@
 import englishQuestions from './questions.en.json';
+import frenchQuestions from './questions.fr.json';
 
 /** The chapters of the study guide, in its order. */
 export const TOPICS = [
@@ -27,8 +28,8 @@ export interface Question {
 }
 
 /** Returns the bank in order of id. The bank's tests check the shape that the cast asserts. */
-export function getQuestions(_language: string): Question[] {
-  return englishQuestions as Question[];
+export function getQuestions(language: string): Question[] {
+  return (language === 'fr' ? frenchQuestions : englishQuestions) as Question[];
 }
 
 export function getQuestion(questions: Question[], id: number): Question {
