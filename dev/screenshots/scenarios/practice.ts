@@ -45,7 +45,7 @@ async function chooseOption(page: Page, { isCorrect }: { isCorrect: boolean }) {
 
 async function searchBank(page: Page, query: string) {
   await createSteps('Browse the answers')(page);
-  await fillField(page, 'Search questions', query);
+  await fillField(page, 'Search', query);
 }
 
 export const scenarios: Scenario[] = [

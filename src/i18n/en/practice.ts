@@ -13,7 +13,7 @@ export const practice = {
   introMessage: 'Each question comes with its answer and an explanation, even offline.',
   modes: { RANDOM20: 'Random 20', ALL: 'All 100 questions', MISSED: 'Missed questions' },
   randomHint: 'A different mix each time',
-  allHint: 'Stop and continue at any time',
+  allHint: 'Pause whenever you like',
   missedHint_one: '{{count, number}} question to try again',
   missedHint_other: '{{count, number}} questions to try again',
   noMissedHint: 'Questions that you get wrong will appear here',
@@ -65,7 +65,6 @@ export const practiceSession = {
   showScore: 'See your score',
   summaryTitle: 'Your score',
   percentCorrect: '{{percent, number}}% correct',
-  summaryDetail: '{{mode}} · {{date}}',
   endedEarly_one: 'You ended this session after {{count, number}} of {{total, number}} questions.',
   endedEarly_other:
     'You ended this session after {{count, number}} of {{total, number}} questions.',
@@ -77,8 +76,8 @@ export const practiceSession = {
 };
 
 export const questionBank = {
-  title: 'Questions and answers',
-  search: 'Search questions',
+  title: 'Question bank',
+  search: 'Search',
   topic: 'Topic',
   allTopics: 'All',
   questionCount_one: '{{count, number}} question',

@@ -13,6 +13,9 @@ import { OptionButton } from './OptionButton';
 
 const OPTION_LETTERS = 'ABCD';
 
+/** At 200% text, keeps the prompt just larger than the options. */
+const PROMPT_FONT_SCALE = 1.5;
+
 interface QuestionBodyProps {
   question: Question;
   /** Indexes into `question.options`, in display order. */
@@ -38,10 +41,10 @@ export function QuestionBody({ question, optionOrder, answer, onChoose }: Questi
   return (
     <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       <View style={styles.heading}>
-        <AppText variant="titleSmall" color="primary">
+        <AppText variant="titleSmall" color="primary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t(`practice.topics.${question.topic}`)}
         </AppText>
-        <AppText role="heading" variant="headlineSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        <AppText role="heading" variant="headlineSmall" maxFontSizeMultiplier={PROMPT_FONT_SCALE}>
           {question.prompt}
         </AppText>
       </View>

@@ -19,11 +19,11 @@ export function ScoreCard({ session, score }: { session: PracticeSession; score:
 
   return (
     <Card accessible style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
-      <AppText color="onPrimaryContainer" isCentered>
-        {t('practiceSession.summaryDetail', {
-          mode: t(`practice.modes.${session.mode}`),
-          date: formatDate(session.startedAt),
-        })}
+      <AppText variant="titleMedium" color="onPrimaryContainer" isCentered>
+        {t(`practice.modes.${session.mode}`)}
+      </AppText>
+      <AppText variant="bodySmall" color="onPrimaryContainer" isCentered>
+        {formatDate(session.startedAt)}
       </AppText>
       <AppText
         variant="displayLarge"
@@ -49,5 +49,5 @@ export function ScoreCard({ session, score }: { session: PracticeSession; score:
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.xl, borderRadius: radii.large },
+  card: { gap: spacing.xxs, paddingVertical: spacing.xl, borderRadius: radii.large },
 });

@@ -18,7 +18,7 @@ test('shows questions under their topic, with answer and explanation', () => {
 });
 
 test('a search shows only its matches', async () => {
-  await fillField('Search questions', 'saskatchewan capital');
+  await fillField('Search', 'saskatchewan capital');
 
   expect(screen.getByLabelText('Answer: Regina')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Answer: /)).toHaveLength(1);
@@ -33,7 +33,7 @@ test('a topic shows only its questions', async () => {
 
 test('filters without a match can be cleared in one tap', async () => {
   await chooseOption('Economy');
-  await fillField('Search questions', 'Regina');
+  await fillField('Search', 'Regina');
   expect(screen.getByText('No questions found')).toBeOnTheScreen();
 
   await pressButton('Show all questions');
