@@ -86,6 +86,8 @@ module.exports = {
       testMatch: getEmulatorTestGlobs('ts'),
       moduleNameMapper: emulatorModuleNameMapper,
       setupFiles: ['<rootDir>/tests/support/setupEmulatorEnvironment.js'],
+      // Firestore reads this global once for each byte of a PDF, which is slow in Jest's sandbox.
+      sandboxInjectedGlobals: ['String'],
     },
     {
       ...reactNativeProject,

@@ -38,7 +38,7 @@ const documents = [
     thumbnailBase64: samplePages.card.base64,
   }),
   createDocument('report', '2026-01-05', {
-    title: 'Travel report 2025-01-01 to 2025-12-31',
+    title: 'Travel report, Jan 1 – Dec 31, 2025',
     category: 'TRAVEL',
     pageCount: 2,
     thumbnailBase64: null,

@@ -27,6 +27,10 @@ export const THUMBNAIL_JPEG_OPTIONS: JpegOptions = { maxSidePixels: 360, quality
 /** An image as tall as the paper can overflow by a rounding error and add a blank page. */
 const IMAGE_HEIGHT_RATIO = 0.99;
 
+/** The padding keeps the image off the edge that a printer cannot reach. */
+const IMAGE_CSS =
+  'img { display: block; box-sizing: border-box; width: 100%; padding: 18px; object-fit: contain; }';
+
 export function toJpegDataUri(base64: string): string {
   return `data:image/jpeg;base64,${base64}`;
 }
@@ -39,7 +43,7 @@ export function createScanHtml(title: string, images: JpegImage[]): PrintableHtm
   return createPrintableHtml({
     title,
     paperSize,
-    css: `img { display: block; width: 100%; aspect-ratio: ${aspectRatio}; object-fit: contain; }`,
+    css: `${IMAGE_CSS} img { aspect-ratio: ${aspectRatio}; }`,
     pages: images.map(({ base64 }) => `<img src="${toJpegDataUri(base64)}">`),
   });
 }

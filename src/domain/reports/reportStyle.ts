@@ -11,8 +11,8 @@ export const CELL_PADDING = 4;
 /** The vertical padding and the border of a table row. */
 export const ROW_SPACING = 7;
 export const HEADING_HEIGHT = 44;
-export const SUMMARY_HEIGHT = 180;
-export const DISCLAIMER_HEIGHT = 160;
+export const SUMMARY_HEIGHT = 165;
+export const DISCLAIMER_HEIGHT = 150;
 
 export const REPORT_CSS = `
 body { font: ${FONT_SIZE}px/${LINE_HEIGHT}px Helvetica, Roboto, Arial, sans-serif; color: #1d1a22; }

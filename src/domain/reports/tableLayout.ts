@@ -13,6 +13,8 @@ export interface Table {
   heading: string;
   /** The widths sum to `CONTENT_WIDTH`. */
   columns: { title: string; width: number; isNumeric?: boolean }[];
+  /** The first column only numbers the rows, so details start under the second. */
+  isNumbered?: boolean;
   rows: TableRow[];
 }
 
@@ -50,11 +52,17 @@ function layOutCells(tag: 'th' | 'td', cells: string[], columns: Table['columns'
 }
 
 /** Each row is a `tbody`, which keeps its details on the same page as its cells. */
-export function layOutRow({ cells, details = [], isSum }: TableRow, { columns }: Table): Block {
+export function layOutRow(
+  { cells, details = [], isSum }: TableRow,
+  { columns, isNumbered }: Table,
+): Block {
+  const detailColumns = columns.slice(isNumbered ? 1 : 0);
+  const detailWidth = detailColumns.reduce((sum, { width }) => sum + width, 0);
+  const indent = isNumbered ? '<td></td>' : '';
   let { html, height } = layOutCells('td', cells, columns);
   for (const detail of details) {
-    html += `<tr><td class="detail" colspan="${columns.length}">${escapeHtml(detail)}</td></tr>`;
-    height += countLines(detail, CONTENT_WIDTH, DETAIL_CHARACTER_WIDTH) * LINE_HEIGHT + ROW_SPACING;
+    html += `<tr>${indent}<td class="detail" colspan="${detailColumns.length}">${escapeHtml(detail)}</td></tr>`;
+    height += countLines(detail, detailWidth, DETAIL_CHARACTER_WIDTH) * LINE_HEIGHT + ROW_SPACING;
   }
   return { html: `<tbody${isSum ? ' class="sum"' : ''}>${html}</tbody>`, height };
 }

@@ -32,6 +32,7 @@ export function createAbsenceTable(report: ReportData, t: TFunction, language: s
   const totalDays = t('common.number', { value: report.sum.absenceDays });
   return {
     heading: t('reportPdf.absences.heading'),
+    isNumbered: true,
     columns: [
       { title: t('reportPdf.absences.number'), width: 50 },
       { title: t('reportPdf.absences.departure'), width: 90 },

@@ -1,3 +1,5 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -6,7 +8,6 @@ import { DocumentFields } from '@/components/DocumentFields';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import type { ScannedDocument } from '@/domain/records/scannedDocument';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocumentForm } from '@/hooks/useDocumentForm';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useToast } from '@/hooks/useToast';
@@ -25,20 +26,26 @@ export function RenameForm({ document, onClose }: RenameFormProps) {
     showToast({ message: t('documentViewer.renamed') });
     onClose();
   });
-  const guard = useDiscardGuard(form.dirty);
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+
+  // The form shares the viewer's route, so going back closes the form and keeps the route.
+  usePreventRemove(true, () => (form.dirty ? setIsPromptVisible(true) : onClose()));
+  const guard = {
+    isPromptVisible,
+    discardChanges: onClose,
+    keepEditing: () => setIsPromptVisible(false),
+    closeScreen: onClose,
+  };
 
   return (
     <Screen
       header={<StackHeader title={t('documentViewer.rename')} />}
       footer={
-        <>
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={() => void form.submitForm()}
-          />
-          <Button variant="text" label={t('common.cancel')} onPress={onClose} />
-        </>
+        <Button
+          label={t('common.save')}
+          isDisabled={form.isSubmitting}
+          onPress={() => void form.submitForm()}
+        />
       }
     >
       <DocumentFields form={form} autoFocus />

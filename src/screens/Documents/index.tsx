@@ -40,7 +40,7 @@ export function DocumentsScreen() {
 
   const searchButton = (
     <IconButton
-      icon={isSearching ? 'magnify-close' : 'magnify'}
+      icon={isSearching ? 'close' : 'magnify'}
       label={t(isSearching ? 'documents.closeSearch' : 'documents.search')}
       onPress={() => setQuery(isSearching ? null : '')}
     />

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
 import { EstimateDisclaimer } from '@/components/EstimateDisclaimer';
 import { InfoTile, TileRow } from '@/components/InfoTile';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { REQUIRED_DAYS } from '@/domain/presence';
 import type { ReportData } from '@/domain/reports/reportData';
@@ -28,11 +29,13 @@ export function ReportSummary({ report: { sum, absences, crossings } }: { report
           caption={t('reports.tripCount', { count: absences.length })}
         />
       </TileRow>
-      <AppText color="onSurfaceVariant" isCentered>
-        {absences.length > 0
-          ? t('reports.contents', { count: crossings.length })
-          : t('reports.noTrips')}
-      </AppText>
+      <RowGroup>
+        <ListRow
+          icon="swap-horizontal"
+          title={t('reports.crossings')}
+          value={formatNumber(crossings.length)}
+        />
+      </RowGroup>
       <EstimateDisclaimer />
     </>
   );

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { createPdfFileName } from '@/domain/documents/fileName';
 import type { ReportData } from '@/domain/reports/reportData';
 import { createReportHtml } from '@/domain/reports/reportHtml';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { recordReport, sendReportPdf } from '@/store/documents/exportReport';
@@ -18,6 +19,7 @@ export type ReportAction = 'print' | 'share' | 'save';
 export function useReportActions() {
   const { t, i18n } = useTranslation();
   const { printer, shareSheet } = useServices();
+  const { formatDateRange } = useFormatter();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -26,7 +28,8 @@ export function useReportActions() {
 
   const createSource = (report: ReportData) =>
     createReportHtml(report, { t, language: i18n.language, ownerName });
-  const getTitle = (report: ReportData) => t('reports.documentTitle', { ...report.range });
+  const getTitle = ({ range }: ReportData) =>
+    t('reports.documentTitle', { dates: formatDateRange(range.startDate, range.endDate) });
   const showFailure = (failure: SaveFailure) =>
     showToast({ message: t(`reports.failures.${failure}`) });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import type { Scanner } from '@/services/scanner';
 
 export interface ScanPage {
   id: string;
@@ -9,6 +10,17 @@ export interface ScanPage {
 }
 
 type ScannerProblem = 'denied' | 'failed';
+
+/** A list holds the image URIs. */
+type ScanResult = string[] | ScannerProblem;
+
+async function runScanner(scanner: Scanner): Promise<ScanResult> {
+  try {
+    return (await scanner.requestPermission()) ? await scanner.scanPages() : 'denied';
+  } catch {
+    return 'failed';
+  }
+}
 
 /**
  * Opens the scanner on mount, and leaves the screen if that first scan is cancelled. Removes the
@@ -22,35 +34,27 @@ export function useScanPages() {
   const [problem, setProblem] = useState<ScannerProblem | null>(null);
   const [isScanning, setIsScanning] = useState(true);
 
-  async function runScanner() {
-    try {
-      if (!(await scanner.requestPermission())) return setProblem('denied');
-      const newPages = (await scanner.scanPages()).map((uri) => ({
-        id: idGenerator.createId(),
-        uri,
-      }));
-      if (pages === null && newPages.length === 0) {
-        if (navigation.isFocused()) navigation.goBack();
-      } else {
-        setPages((currentPages) => [...(currentPages ?? []), ...newPages]);
-      }
-    } catch {
-      setProblem('failed');
-    } finally {
-      setIsScanning(false);
+  function applyResult(result: ScanResult) {
+    setIsScanning(false);
+    if (typeof result === 'string') return setProblem(result);
+    if (pages === null && result.length === 0) {
+      if (navigation.isFocused()) navigation.goBack();
+      return;
     }
+    const newPages = result.map((uri) => ({ id: idGenerator.createId(), uri }));
+    setPages((currentPages) => [...(currentPages ?? []), ...newPages]);
   }
 
-  const runFirstScan = useEffectEvent(runScanner);
+  const applyFirstResult = useEffectEvent(applyResult);
   useEffect(() => {
-    void runFirstScan();
+    void runScanner(scanner).then((result) => applyFirstResult(result));
     return () => scanner.removeImages();
   }, [scanner]);
 
   function addPages() {
     setProblem(null);
     setIsScanning(true);
-    void runScanner();
+    void runScanner(scanner).then(applyResult);
   }
 
   /** Puts `page` at `index`, whether or not it is in the list now. */

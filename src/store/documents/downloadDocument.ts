@@ -14,7 +14,7 @@ export function downloadDocument(
   documentId: string,
   options: DownloadOptions,
 ): AppThunk<Promise<DownloadResult>> {
-  return async (_dispatch, _getState, { services, userId }) => {
+  return async (_dispatch, _getState, { services, userId, retrySync }) => {
     const { documentStore, files, idGenerator } = services;
     const paths = getAccountPaths(userId);
     const temporaryUri = files.getUri(`${paths.temporaryDirectory}/${idGenerator.createId()}`);
@@ -22,6 +22,8 @@ export function downloadDocument(
       const remotePath = getRemotePath(userId, documentId);
       if (!(await documentStore.get(remotePath, temporaryUri, options))) return 'NOT_UPLOADED';
       await files.move(temporaryUri, files.getUri(paths.getPdfPath(documentId)));
+      // With the file, this phone can restore a null `remotePath`.
+      retrySync();
       return 'DOWNLOADED';
     } catch {
       return isDiskFull(services) ? 'DISK_FULL' : 'FAILED';
