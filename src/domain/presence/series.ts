@@ -34,18 +34,20 @@ function findNextMarchFirst(day: number): number {
 /** `totals[0]` is the total on `firstDay`. */
 export function findShortfallPeriods(totals: number[], firstDay: number): ShortfallPeriod[] {
   const periods: ShortfallPeriod[] = [];
+  let currentPeriod: ShortfallPeriod | null = null;
   let wasMet = false;
   totals.forEach((total, index) => {
-    const isMet = total >= REQUIRED_DAYS;
-    const latestPeriod = periods[periods.length - 1];
-    if (wasMet && !isMet) {
+    if (total >= REQUIRED_DAYS) {
+      if (currentPeriod) currentPeriod.recoveryDate = fromDayNumber(firstDay + index);
+      currentPeriod = null;
+      wasMet = true;
+    } else if (currentPeriod) {
+      currentPeriod.lowestEligibleDays = Math.min(currentPeriod.lowestEligibleDays, total);
+    } else if (wasMet) {
       const startDate = fromDayNumber(firstDay + index);
-      periods.push({ startDate, recoveryDate: null, lowestEligibleDays: total });
-    } else if (latestPeriod?.recoveryDate === null) {
-      if (isMet) latestPeriod.recoveryDate = fromDayNumber(firstDay + index);
-      else latestPeriod.lowestEligibleDays = Math.min(latestPeriod.lowestEligibleDays, total);
+      currentPeriod = { startDate, recoveryDate: null, lowestEligibleDays: total };
+      periods.push(currentPeriod);
     }
-    wasMet = isMet;
   });
   return periods;
 }

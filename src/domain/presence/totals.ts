@@ -25,8 +25,10 @@ export function sumPresence(timeline: Timeline, range: DayRange): PresenceSum {
 /** Returns only the total for a range, for callers that evaluate many reference days. */
 export function countEligibleDays(timeline: Timeline, { start, end }: DayRange): number {
   const { prStartDay, statusStartDay, countPresentDays } = timeline;
+  // Most windows of a projection hold PR days only.
+  if (start >= prStartDay) return countPresentDays(start, end);
   return calculateEligibleDays(
-    countPresentDays(Math.max(start, prStartDay), end),
+    countPresentDays(prStartDay, end),
     countPresentDays(Math.max(start, statusStartDay), Math.min(end, prStartDay)),
   );
 }

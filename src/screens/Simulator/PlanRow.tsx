@@ -15,7 +15,7 @@ export function PlanRow({ plan, onPress }: { plan: PlannedTrip; onPress: () => v
       leading={<IconCircle name="airplane" />}
       title={plan.label || t('simulator.untitledPlan')}
       subtitle={formatDateRange(plan.startDate, plan.endDate)}
-      trailing={<DaysAbsent count={countPlanDaysAbsent(plan)} />}
+      figure={<DaysAbsent count={countPlanDaysAbsent(plan)} />}
       onPress={onPress}
     />
   );
