@@ -12,7 +12,7 @@ const MAX_TOTAL_STEP = 500;
 const MAX_TOTAL_INTERVAL_COUNT = 5;
 
 /** `day` counts from today. */
-export interface ChartPoint {
+interface ChartPoint {
   day: number;
   total: number;
 }

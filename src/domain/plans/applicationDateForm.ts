@@ -1,7 +1,7 @@
 import { isValidDate, type LocalDate } from '../dates';
 import { checkUpcomingDate, type FormProblems } from '../fieldProblem';
 
-export interface ApplicationDateValues {
+interface ApplicationDateValues {
   applicationDate: string;
   tripStartDate: string;
 }

@@ -5,7 +5,7 @@ import { createTimeline, type Timeline } from './timeline';
 import { countEligibleDays } from './totals';
 import type { PresenceInput } from './types';
 
-export interface ApplicationDateQuery {
+interface ApplicationDateQuery {
   applicationDate: LocalDate;
   /** The departure of one further trip. Today is used if this is missing or earlier. */
   tripStartDate?: LocalDate | null;

@@ -2,7 +2,6 @@ export { countDaysAbsent, countPlanDaysAbsent, isUpcomingPlan } from './absences
 export {
   estimateApplicationDate,
   type ApplicationDateEstimate,
-  type ApplicationDateQuery,
   type LongestTrip,
 } from './applicationDate';
 export { classifyDays, type CalendarDay, type CalendarInput, type DayKind } from './calendar';
@@ -14,12 +13,8 @@ export {
   sumPresenceInRange,
   type RangeSum,
 } from './rangeTotals';
-export {
-  estimateResidencyObligation,
-  RESIDENCY_REQUIRED_DAYS,
-  type ResidencyObligation,
-} from './residencyObligation';
-export { MAX_PRE_PR_CREDIT, PROJECTION_YEARS, REQUIRED_DAYS } from './rules';
+export { estimateResidencyObligation, RESIDENCY_REQUIRED_DAYS } from './residencyObligation';
+export { MAX_PRE_PR_CREDIT, REQUIRED_DAYS } from './rules';
 export type { ShortfallPeriod } from './series';
-export { simulatePresence, type Scenario, type Simulation } from './simulatePresence';
+export { simulatePresence, type Simulation } from './simulatePresence';
 export type * from './types';

@@ -12,7 +12,7 @@ export const RESIDENCY_REQUIRED_DAYS = 730;
 /** Five years without their leap days, less the required days: 1,095, which is never too many. */
 const MAX_ABSENCE_DAYS = WINDOW_YEARS * 365 - RESIDENCY_REQUIRED_DAYS;
 
-export interface ResidencyObligation {
+interface ResidencyObligation {
   /** True before the fifth anniversary of the PR start date. */
   isFirstFiveYears: boolean;
   /** The first five years as a PR, or after them the five years that end yesterday. */

@@ -5,7 +5,7 @@ import { createScenarioTimelines, type Timeline } from './timeline';
 import { countEligibleDays } from './totals';
 import type { PresenceEstimate, PresenceInput } from './types';
 
-export interface Scenario extends PresenceEstimate {
+interface Scenario extends PresenceEstimate {
   /** The chart's curve: index `n` is the total on `addDays(today, n)`, for six years. */
   totalsByDay: number[];
   /** The times after `eligibilityDate` when the total is short again, earliest first. */

@@ -9,7 +9,7 @@ import { selectUpcomingPlans } from '@/store/presence/selectors';
 import { selectSortedTrips } from '@/store/trips/selectors';
 
 /** A trip or a plan that includes a calendar day. */
-export interface DayEntry {
+interface DayEntry {
   id: string;
   title: string;
   subtitle: string;
