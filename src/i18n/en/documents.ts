@@ -19,7 +19,7 @@ export const documents = {
   },
   summary_one: '{{count, number}} page · {{date}}',
   summary_other: '{{count, number}} pages · {{date}}',
-  notUploaded: 'Not backed up yet',
+  notUploaded: 'Not backed up',
   share: 'Share',
   shareFailed: 'Couldn’t share the PDF. Please try again.',
   defaultFileName: 'Document',
@@ -50,9 +50,8 @@ export const scanReview = {
   failures: {
     TOO_MANY_PAGES: 'A document can have up to {{maxPages, number}} pages. Remove some to save it.',
     TOO_LARGE: 'This PDF is larger than {{maxMegabytes, number}} MB. Remove some pages to save it.',
-    DISK_FULL:
-      'Your phone is out of space. Free some up and save again. Your pages are still here.',
-    FAILED: 'Couldn’t create the PDF. Your pages are still here, so you can save again.',
+    DISK_FULL: 'Your phone is out of space. Free some up and save again.',
+    FAILED: 'Couldn’t create the PDF. Please save again.',
   },
 };
 

@@ -18,6 +18,8 @@ export function DocumentCard({ document }: { document: ScannedDocument }) {
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
   const { id, title, category, pageCount, createdAt, thumbnailBase64, remotePath } = document;
+  // No-break spaces keep the date on one line in a narrow card.
+  const date = formatDate(createdAt).replace(/ /g, '\u00a0');
 
   return (
     <ScalePressable
@@ -46,7 +48,7 @@ export function DocumentCard({ document }: { document: ScannedDocument }) {
           {title}
         </AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant">
-          {t('documents.summary', { count: pageCount, date: formatDate(createdAt) })}
+          {t('documents.summary', { count: pageCount, date })}
         </AppText>
         {remotePath === null && (
           <View style={styles.status}>

@@ -9,12 +9,12 @@ import { useToast } from '@/hooks/useToast';
 import { PageRow } from './PageRow';
 import type { ScanPage, ScanPages } from './useScanPages';
 
-interface PageListProps extends Pick<ScanPages, 'placePage' | 'removePage'> {
+interface PageListProps extends Pick<ScanPages, 'insertPage' | 'removePage'> {
   pages: ScanPage[];
   isDisabled: boolean;
 }
 
-export function PageList({ pages, placePage, removePage, isDisabled }: PageListProps) {
+export function PageList({ pages, insertPage, removePage, isDisabled }: PageListProps) {
   const { t } = useTranslation();
   const showToast = useToast();
 
@@ -25,7 +25,7 @@ export function PageList({ pages, placePage, removePage, isDisabled }: PageListP
       action: {
         label: t('common.undo'),
         onPress() {
-          placePage(page, index);
+          insertPage(page, index);
           showToast(null);
         },
       },
@@ -47,7 +47,7 @@ export function PageList({ pages, placePage, removePage, isDisabled }: PageListP
             index={index}
             isLast={index === pages.length - 1}
             isDisabled={isDisabled}
-            onMove={(newIndex) => placePage(page, newIndex)}
+            onMove={(newIndex) => insertPage(page, newIndex)}
             onRemove={() => removeWithUndo(page, index)}
           />
         ))}

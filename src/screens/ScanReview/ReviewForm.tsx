@@ -68,7 +68,7 @@ export function ReviewForm({ scan, pages }: { scan: ScanPages; pages: ScanPage[]
       <DocumentFields form={form} />
       <PageList
         pages={pages}
-        placePage={scan.placePage}
+        insertPage={scan.insertPage}
         removePage={scan.removePage}
         isDisabled={form.isSubmitting}
       />

@@ -57,8 +57,8 @@ export function useScanPages() {
     void runScanner(scanner).then(applyResult);
   }
 
-  /** Puts `page` at `index`, whether or not it is in the list now. */
-  function placePage(page: ScanPage, index: number) {
+  /** Moves `page` to `index` if it is already in the list. */
+  function insertPage(page: ScanPage, index: number) {
     setPages((currentPages) => {
       const otherPages = (currentPages ?? []).filter(({ id }) => id !== page.id);
       return [...otherPages.slice(0, index), page, ...otherPages.slice(index)];
@@ -69,7 +69,7 @@ export function useScanPages() {
     setPages((currentPages) => (currentPages ?? []).filter(({ id }) => id !== page.id));
   }
 
-  return { pages, problem, isScanning, addPages, placePage, removePage };
+  return { pages, problem, isScanning, addPages, insertPage, removePage };
 }
 
 export type ScanPages = ReturnType<typeof useScanPages>;
