@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
-import { LIMITED_FONT_SCALE, spacing, useAppTheme } from '@/theme';
+import { spacing, useAppTheme } from '@/theme';
 
 import type { TabParamList } from './types';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home-variant',
   Trips: 'map-marker-path',
+  Simulator: 'chart-timeline-variant',
+  Documents: 'file-document-multiple',
   More: 'dots-horizontal',
 };
 
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              allowFontScaling={false}
             >
               {t(`tabs.${name}`)}
             </AppText>

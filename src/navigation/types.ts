@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Home: undefined;
   Trips: undefined;
+  Simulator: undefined;
+  Documents: undefined;
   More: undefined;
 };
 
@@ -12,10 +14,20 @@ export type RootStackParamList = {
   PasswordReset: { email: string };
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Without `tripId`, it adds a trip. */
-  TripEditor: { tripId?: string } | undefined;
+  /** Without `tripId`, it adds a trip, which replaces the plan `plannedTripId` if given. */
+  TripEditor: { tripId?: string; plannedTripId?: string } | undefined;
   CrossingDetail: { crossingId: string };
   OverlappingTrips: undefined;
+  CountDetail: undefined;
+  PlanEditor: { plannedTripId?: string } | undefined;
+  ApplicationDate: undefined;
+  ScanReview: undefined;
+  DocumentViewer: { documentId: string };
+  Reports: undefined;
+  Practice: undefined;
+  PracticeSession: { sessionId: string };
+  QuestionBank: undefined;
+  Import: undefined;
   Profile: undefined;
   About: undefined;
   DeleteAccount: undefined;

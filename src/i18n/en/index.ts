@@ -1,9 +1,25 @@
 import * as account from './account';
 import * as common from './common';
+import * as documents from './documents';
 import * as home from './home';
+import * as importTrips from './importTrips';
 import * as more from './more';
+import * as practice from './practice';
 import * as profile from './profile';
+import * as simulator from './simulator';
 import * as sync from './sync';
 import * as trips from './trips';
 
-export const en = { ...account, ...common, ...home, ...more, ...profile, ...sync, ...trips };
+export const en = {
+  ...account,
+  ...common,
+  ...documents,
+  ...home,
+  ...importTrips,
+  ...more,
+  ...practice,
+  ...profile,
+  ...simulator,
+  ...sync,
+  ...trips,
+};

@@ -1,5 +1,6 @@
 export const more = {
   profileSubtitle: 'Permanent resident since {{date}}',
+  reports: 'Reports',
   appearance: 'Appearance',
   appearances: { SYSTEM: 'System', LIGHT: 'Light', DARK: 'Dark' },
   settingNotSaved: 'This setting couldn’t be saved and will reset when the app restarts.',

@@ -11,6 +11,9 @@ import { useAppSelector } from '@/store/hooks';
 import { selectRequiredProfile } from '@/store/presence/selectors';
 
 import { AppearanceRow } from './AppearanceRow';
+import { ExportRow } from './ExportRow';
+import { PracticeRow } from './PracticeRow';
+import { ReminderRow } from './ReminderRow';
 import { SignOutRow } from './SignOutRow';
 
 export function MoreScreen() {
@@ -30,6 +33,21 @@ export function MoreScreen() {
         />
       </RowGroup>
       <RowGroup>
+        <PracticeRow />
+        <ListRow
+          icon="printer-outline"
+          title={t('more.reports')}
+          onPress={() => navigation.navigate('Reports')}
+        />
+        <ListRow
+          icon="tray-arrow-down"
+          title={t('trips.importTrips')}
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ExportRow />
+      </RowGroup>
+      <RowGroup>
+        <ReminderRow />
         <AppearanceRow />
         <ListRow
           icon="information-outline"
