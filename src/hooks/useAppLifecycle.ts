@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
 import { requestSync } from '@/store/sync';
 import { refreshToday } from '@/store/todaySlice';
 
+import { useOnForeground } from './useOnForeground';
 import { useServices } from './useServices';
 
 const MS_PER_MINUTE = 60_000;
@@ -25,12 +25,8 @@ export function useAppLifecycle(): void {
     return () => clearTimeout(timer);
   }, [clock, dispatch]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
-      dispatch(refreshToday());
-      dispatch(requestSync());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useOnForeground(() => {
+    dispatch(refreshToday());
+    dispatch(requestSync());
+  });
 }

@@ -1,14 +1,17 @@
-import { mixed, object, type InferType } from 'yup';
+import { object, type InferType } from 'yup';
 
+import { createEnumField } from '@/domain/records/fields';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const SETTINGS_KEY = 'settings';
 
 export const APPEARANCES = ['SYSTEM', 'LIGHT', 'DARK'] as const;
+export const LANGUAGE_SETTINGS = ['SYSTEM', 'en', 'fr'] as const;
 
 /** Settings of the phone rather than of an account: they also apply before sign-in. */
 const settingsSchema = object({
-  appearance: mixed<(typeof APPEARANCES)[number]>().oneOf(APPEARANCES).default('SYSTEM'),
+  appearance: createEnumField(APPEARANCES).default('SYSTEM'),
+  language: createEnumField(LANGUAGE_SETTINGS).default('SYSTEM'),
 });
 
 export type Settings = InferType<typeof settingsSchema>;

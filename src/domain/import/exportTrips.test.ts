@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { en } from '@/i18n/en';
+import { fr } from '@/i18n/fr';
 
 import { createTrip } from '../../../tests/support/factories';
 import { createTripFromRow, formatTripsCsv, parseTravelHistory } from '.';
@@ -9,34 +10,7 @@ import { DESTINATION_CODES } from '../countries';
 import { addDays, createDateTime, UNKNOWN_TIME } from '../dates';
 import { TRIP_REASONS } from '../records/trip';
 
-const FRENCH_CATALOG = {
-  exportTrips: {
-    columns: {
-      departureDate: 'Date de départ',
-      returnDate: 'Date de retour',
-      destination: 'Pays de destination',
-      reason: 'Motif',
-      daysAbsent: 'Jours d’absence',
-      note: 'Note',
-      departureTime: 'Heure de départ',
-      returnTime: 'Heure de retour',
-    },
-  },
-  trips: {
-    reasons: {
-      TRANSPORTATION_JOB: 'Emploi dans le transport',
-      BUSINESS: 'Affaires',
-      SELF_EMPLOYED_BUSINESS: 'Travail autonome',
-      WORKING_HOLIDAY: 'Vacances-travail',
-      STUDY: 'Études',
-      TOURISM: 'Tourisme',
-      FAMILY: 'Famille',
-      OTHER: 'Autre',
-    },
-  },
-};
-
-const CATALOGS = { en, fr: FRENCH_CATALOG };
+const CATALOGS = { en, fr };
 
 function exportTrips(trips, language = 'en') {
   return formatTripsCsv(trips, {

@@ -3,6 +3,8 @@ export const more = {
   reports: 'Reports',
   appearance: 'Appearance',
   appearances: { SYSTEM: 'System', LIGHT: 'Light', DARK: 'Dark' },
+  language: 'Language',
+  languages: { SYSTEM: 'System', en: 'English', fr: 'Français' },
   settingNotSaved: 'This setting couldn’t be saved and will reset when the app restarts.',
   about: 'About and disclaimer',
   signOut: 'Sign out',

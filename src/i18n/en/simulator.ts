@@ -109,7 +109,6 @@ export const countDetail = {
   excludedPeriods: 'Excluded periods',
   calculator: 'Check with IRCC’s calculator',
   calculatorHint: 'Enter today as the application date',
-  calculatorUrl: 'https://eservices.cic.gc.ca/rescalc/resCalcStartNew.do',
 };
 
 export const saferDates = {

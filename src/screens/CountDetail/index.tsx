@@ -54,7 +54,7 @@ export function CountDetailScreen() {
           title={t('countDetail.calculator')}
           subtitle={t('countDetail.calculatorHint')}
           trailing={<Icon name="open-in-new" size={20} />}
-          onPress={() => openUrl(t('countDetail.calculatorUrl'))}
+          onPress={() => openUrl(t('about.calculatorUrl'))}
         />
       </RowGroup>
       <SaferDates />

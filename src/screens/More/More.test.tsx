@@ -54,3 +54,19 @@ test('About states that the app is unofficial', async () => {
   await pressButton('About and disclaimer');
   expect(screen.getByText(/not connected with the Government of Canada/)).toBeOnTheScreen();
 });
+
+test('the app follows the phone’s language', async () => {
+  await renderApp({ beforeStart: ({ appShell }) => (appShell.languageCodes = ['fr']) });
+  expect(screen.getByRole('button', { name: 'Entrée aux É.-U.' })).toBeOnTheScreen();
+});
+
+test('a chosen language overrides the phone’s, also after a restart', async () => {
+  const { restart } = await renderApp();
+  await openTab('More');
+  await pressButton('Language');
+  await chooseOption('Français');
+  expect(screen.getByRole('button', { name: 'Langue' })).toBeOnTheScreen();
+
+  await restart();
+  expect(screen.getByText('Au Canada')).toBeOnTheScreen();
+});

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -21,14 +21,13 @@ export function ReminderRow() {
   const [hasPermission, setHasPermission] = useState(true);
   const [isDenialVisible, setIsDenialVisible] = useState(false);
 
+  const checkPermission = useCallback(
+    () => void reminders.hasPermission().then(setHasPermission, crashReporter.reportError),
+    [crashReporter, reminders],
+  );
+  useEffect(checkPermission, [checkPermission]);
   // The permission can be withdrawn in the phone's settings while the reminder is on.
-  useEffect(() => {
-    const checkPermission = () =>
-      void reminders.hasPermission().then(setHasPermission, crashReporter.reportError);
-    checkPermission();
-    const subscription = AppState.addEventListener('change', checkPermission);
-    return () => subscription.remove();
-  }, [crashReporter, reminders]);
+  useOnForeground(checkPermission);
 
   async function changeReminder(days: number | null) {
     if (days !== null) {

@@ -12,6 +12,7 @@ import { selectRequiredProfile } from '@/store/presence/selectors';
 
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
+import { LanguageRow } from './LanguageRow';
 import { PracticeRow } from './PracticeRow';
 import { ReminderRow } from './ReminderRow';
 import { SignOutRow } from './SignOutRow';
@@ -49,6 +50,7 @@ export function MoreScreen() {
       <RowGroup>
         <ReminderRow />
         <AppearanceRow />
+        <LanguageRow />
         <ListRow
           icon="information-outline"
           title={t('more.about')}

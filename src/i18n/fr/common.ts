@@ -1,0 +1,81 @@
+export const common = {
+  appName: 'Border Day Counter',
+  estimateOnly: 'Estimation seulement — vérifiez auprès des sources officielles.',
+  officialGuidance: 'Renseignements officiels',
+  officialGuidanceUrl:
+    'https://www.canada.ca/fr/immigration-refugies-citoyennete/services/citoyennete-canadienne/adulte-mineur/qui.html',
+  linkFailed: 'Impossible d’ouvrir le lien.',
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  undo: 'Annuler',
+  clearSearch: 'Effacer la recherche',
+  optionalLabel: '{{label}} (facultatif)',
+  datePlaceholder: 'AAAA-MM-JJ',
+  timePlaceholder: 'HH:MM',
+  pickDate: 'Choisir dans le calendrier : {{label}}',
+  pickTime: 'Choisir sur l’horloge : {{label}}',
+  number: '{{value, number}}',
+  days_one: '{{count, number}} jour',
+  days_other: '{{count, number}} jours',
+  daysAbsent_one: '{{count, number}} jour d’absence',
+  daysAbsent_other: '{{count, number}} jours d’absence',
+  daysAbsentUnit_one: 'j d’absence',
+  daysAbsentUnit_other: 'j d’absence',
+  discard: {
+    title: 'Abandonner les modifications?',
+    message: 'Ce que vous avez entré ici n’a pas été enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
+};
+
+export const tabs = {
+  Home: 'Accueil',
+  Trips: 'Voyages',
+  Simulator: 'Simulateur',
+  Documents: 'Documents',
+  More: 'Plus',
+};
+
+/** Moment patterns. Its `fr` locale gives "1er" and "2" for `Do`, where `fr-ca` gives "2e". */
+export const formats = {
+  momentLocale: 'fr',
+  date: 'Do MMM YYYY',
+  longDate: 'dddd Do MMMM YYYY',
+  dayAndMonth: 'Do MMM',
+  month: 'MMMM YYYY',
+  shortMonth: 'MMM',
+  morningTime: 'H [h] mm',
+  afternoonTime: 'H [h] mm',
+  sameMonthRangeStart: 'Do',
+  sameMonthRangeEnd: 'Do MMM',
+  sameMonthRangeEndWithYear: 'Do MMM YYYY',
+};
+
+export const validation = {
+  notSaved: 'Non enregistré. Veuillez corriger les dates.',
+  dateRequired: 'Entrez une date.',
+  dateInvalid: 'Entrez une date valide (année-mois-jour), comme 2024-05-31.',
+  dateInFuture: 'Cette date est dans le futur.',
+  dateInPast: 'Choisissez aujourd’hui ou une date ultérieure.',
+  afterApplicationDate: 'Cette date suit le jour de votre demande.',
+  endBeforeStart: 'La date de fin précède la date de début.',
+  timeInvalid: 'Utilisez le format de 24 heures, comme 17:30.',
+  timeRequired: 'Entrez l’heure de ce passage.',
+  timeInFuture: 'Cette heure est dans le futur.',
+  timeWithoutDate: 'Entrez aussi la date ou effacez l’heure.',
+  textTooLong: 'Ce texte est trop long. Veuillez le raccourcir.',
+  titleRequired: 'Entrez un titre.',
+  returnBeforeDeparture: 'Le retour précède le départ.',
+  beforePrStart: 'Cette date précède votre résidence permanente, obtenue le {{date}}.',
+  beforeTemporaryStart: 'Cette date précède votre résidence temporaire, commencée le {{date}}.',
+  tripOverlap: 'Ce voyage en chevauche un autre : {{dates}} ({{destination}}).',
+  openTripOverlap:
+    'Sans date de retour, ce voyage en chevauche un autre : {{dates}} ({{destination}}).',
+  temporaryStartNotBeforePr: 'Cette date doit précéder celle de votre résidence permanente.',
+};
