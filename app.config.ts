@@ -43,6 +43,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-foreground.png',
     },
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

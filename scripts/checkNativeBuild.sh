@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
-# Compiles the Android and iOS release bundles and generates both native projects into dist/.
+# Compiles the Android and iOS release bundles and generates both native projects into dist/,
+# then checks their size, contents and permissions.
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
@@ -8,7 +9,8 @@ export EXPO_PUBLIC_FIREBASE_API_KEY=build-check
 export EXPO_PUBLIC_FIREBASE_PROJECT_ID=demo-build-check
 export EXPO_PUBLIC_FIREBASE_APP_ID=build-check
 
-export_options=(--platform android --platform ios --output-dir dist/bundles)
+# As in a store build, the debug information goes into a source map instead of the bytecode.
+export_options=(--platform android --platform ios --source-maps --output-dir dist/bundles)
 # The Hermes compiler has no build for Linux on Arm.
 if [[ "$(uname -sm)" == 'Linux aarch64' ]]; then export_options+=(--no-bytecode); fi
 npx expo export "${export_options[@]}"
@@ -23,3 +25,5 @@ npx expo prebuild "$project_copy" --no-install
 rm -rf dist/native
 mkdir -p dist/native
 mv "$project_copy/android" "$project_copy/ios" dist/native
+
+npx tsx scripts/checkReleaseBuild.ts

@@ -1,6 +1,7 @@
 import { Camera } from 'expo-camera';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import DocumentScanner from 'react-native-document-scanner-plugin';
 
 import { deviceFiles } from './files';
@@ -25,6 +26,8 @@ async function moveToImageDirectory(sourceUri: string): Promise<string> {
 
 export const deviceScanner: Scanner = {
   async requestPermission() {
+    // Android's scanner runs in Google Play services, under that app's camera permission.
+    if (Platform.OS === 'android') return true;
     const { granted } = await Camera.requestCameraPermissionsAsync();
     return granted;
   },
