@@ -1,5 +1,4 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ServicesContext } from '@/hooks/useServices';
@@ -15,21 +14,19 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <ServicesContext value={services}>
-            <SettingsProvider>
-              <LanguageProvider>
-                <ThemeProvider>
-                  <ToastProvider>
-                    <ErrorBoundary>
-                      <AppNavigator />
-                    </ErrorBoundary>
-                  </ToastProvider>
-                </ThemeProvider>
-              </LanguageProvider>
-            </SettingsProvider>
-          </ServicesContext>
-        </KeyboardProvider>
+        <ServicesContext value={services}>
+          <SettingsProvider>
+            <LanguageProvider>
+              <ThemeProvider>
+                <ToastProvider>
+                  <ErrorBoundary>
+                    <AppNavigator />
+                  </ErrorBoundary>
+                </ToastProvider>
+              </ThemeProvider>
+            </LanguageProvider>
+          </SettingsProvider>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

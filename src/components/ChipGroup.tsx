@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { ScalePressable } from './ScalePressable';
 
-interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+export interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   /** Read by screen readers. */
   label: string;
 }

@@ -1,27 +1,51 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useState } from 'react';
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESS_TIMING = { duration: 90 };
+
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.8;
+const DISABLED_OPACITY = 0.5;
+const PRESS_DURATION_MS = 90;
 
 interface ScalePressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shrinks and dims while pressed. Reanimated skips the animation under reduced motion. */
+/** Dims while pressed, and also shrinks unless motion is reduced. */
 export function ScalePressable({ style, disabled, ...pressableProps }: ScalePressableProps) {
-  const pressProgress = useSharedValue(0);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? 0.5 : 1 - 0.15 * pressProgress.get(),
-    transform: [{ scale: 1 - 0.03 * pressProgress.get() }],
-  }));
+  const [pressProgress] = useState(() => new Animated.Value(0));
+  const isMotionReduced = useIsMotionReduced();
+
+  const interpolate = (restingValue: number, pressedValue: number) =>
+    pressProgress.interpolate({ inputRange: [0, 1], outputRange: [restingValue, pressedValue] });
+
+  const animateTo = (toValue: number) =>
+    Animated.timing(pressProgress, {
+      toValue,
+      duration: PRESS_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+
+  const pressStyle = {
+    opacity: interpolate(disabled ? DISABLED_OPACITY : 1, PRESSED_OPACITY),
+    transform: [{ scale: interpolate(1, isMotionReduced ? 1 : PRESSED_SCALE) }],
+  };
 
   return (
     <AnimatedPressable
       role="button"
       disabled={disabled}
-      onPressIn={() => pressProgress.set(withTiming(1, PRESS_TIMING))}
-      onPressOut={() => pressProgress.set(withTiming(0, PRESS_TIMING))}
+      onPressIn={() => animateTo(1)}
+      onPressOut={() => animateTo(0)}
       style={[style, pressStyle]}
       {...pressableProps}
     />

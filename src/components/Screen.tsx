@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { use, useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { useServices } from '@/hooks/useServices';
 import { CONTROL_HEIGHT, FLOATING_SHADOW, spacing, useAppTheme } from '@/theme';
 
@@ -14,9 +14,6 @@ import { ToastView } from './ToastView';
 
 /** The bottom padding that lets a list scroll clear of the floating button. */
 export const FLOATING_BUTTON_CLEARANCE = CONTROL_HEIGHT + 2 * spacing.xl;
-
-/** Keeps the error line under a focused field visible above the keyboard. */
-const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScreenProps {
   children: ReactNode;
@@ -42,52 +39,48 @@ export function Screen({
   const { appShell } = useServices();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useScrollToFocusedInput();
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const keyboardOffset = { opened: bottomInset };
-  const background = { backgroundColor: colors.background };
 
   // The splash screen holds until a screen is mounted, whichever screen comes first.
   useEffect(() => appShell.hideSplashScreen(), [appShell]);
 
   return (
-    <View style={[styles.fill, background, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The open keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
       {hasGradient && <GradientBackground style={StyleSheet.absoluteFill} />}
-      {header}
-      <View style={styles.fill}>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, floatingButton && styles.buttonClearance]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          children
-        )}
-        {!hasGradient && (
-          <LinearGradient
-            colors={[`${colors.background}00`, colors.background]}
-            style={styles.fade}
-          />
-        )}
-        <KeyboardStickyView offset={keyboardOffset} style={styles.overlay}>
-          <ToastView />
-          {floatingButton && <Button {...floatingButton} style={styles.floatingButton} />}
-        </KeyboardStickyView>
-      </View>
-      {footer && (
-        <KeyboardStickyView offset={keyboardOffset}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, !hasGradient && background, isAboveTabBar && styles.tabFooter]}
-          >
-            {footer}
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        {header}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              {...scrollProps}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, floatingButton && styles.buttonClearance]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {!hasGradient && (
+            <LinearGradient
+              colors={[`${colors.background}00`, colors.background]}
+              style={styles.fade}
+            />
+          )}
+          <View style={styles.overlay}>
+            <ToastView />
+            {floatingButton && <Button {...floatingButton} style={styles.floatingButton} />}
           </View>
-        </KeyboardStickyView>
-      )}
-    </View>
+        </View>
+        {footer && <View style={[styles.footer, isAboveTabBar && styles.tabFooter]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,6 +1,5 @@
 import { use } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
 import { CurrentToastContext, useToast } from '@/hooks/useToast';
 import {
@@ -23,10 +22,7 @@ export function ToastView() {
 
   const { message, action } = toast;
   return (
-    <Animated.View
-      entering={FadeIn.duration(150)}
-      style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
-    >
+    <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
       <AppText
         color="inverseOnSurface"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
@@ -51,7 +47,7 @@ export function ToastView() {
           </AppText>
         </ScalePressable>
       )}
-    </Animated.View>
+    </View>
   );
 }
 

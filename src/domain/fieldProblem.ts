@@ -24,7 +24,7 @@ export type FieldProblem =
 /** Keyed by the field's path in the form values. An undefined entry is a valid field. */
 export type FormProblems = Record<string, FieldProblem | undefined>;
 
-export function checkDate(text: string): FieldProblem | undefined {
+function checkDate(text: string): FieldProblem | undefined {
   if (text === '') return { code: 'dateRequired' };
   return isValidDate(text) ? undefined : { code: 'dateInvalid' };
 }

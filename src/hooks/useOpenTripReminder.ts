@@ -8,7 +8,6 @@ import { selectToday } from '@/store/todaySlice';
 import { selectOpenTrip } from '@/store/trips/selectors';
 
 import { useServices } from './useServices';
-import { useSignOutCleanup } from './useSignOutCleanup';
 import { useToast } from './useToast';
 
 /** Keeps the scheduled reminder in step with the open trip, however that trip changes. */
@@ -19,8 +18,6 @@ export function useOpenTripReminder(): void {
   const { reminderDays } = useAppSelector(selectPreferences);
   const departureAt = useAppSelector((state) => selectOpenTrip(state)?.departureAt);
   const today = useAppSelector(selectToday);
-
-  useSignOutCleanup(() => reminders.cancel());
 
   // `today` is a dependency so that a delivered reminder is followed by the next one.
   useEffect(() => {

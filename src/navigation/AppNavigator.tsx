@@ -11,10 +11,17 @@ import { AccountNavigator } from './AccountNavigator';
 import { RootStack, Stack } from './RootStack';
 
 export function AppNavigator() {
-  const { auth } = useServices();
+  const { auth, appShortcuts, crashReporter, reminders } = useServices();
   // Undefined until the stored sign-in is read. The splash screen is still showing then.
   const [user, setUser] = useState<AuthUser | null>();
   useEffect(() => auth.subscribe(setUser), [auth]);
+
+  // Both outlive the app's process, so they end with the sign-in and not with an unmount.
+  useEffect(() => {
+    if (user !== null) return;
+    reminders.cancel().catch(crashReporter.reportError);
+    appShortcuts.setShortcut(null).catch(crashReporter.reportError);
+  }, [user, appShortcuts, crashReporter, reminders]);
 
   if (user === undefined) return null;
   if (user === null) {

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useAppTheme } from '@/theme';
 
 import type { RootStackParamList } from './types';
@@ -11,6 +12,7 @@ export const Stack = createNativeStackNavigator<RootStackParamList>();
 /** `children` are `Stack.Screen` elements. Each screen draws its own header. */
 export function RootStack({ children }: { children: ReactNode }) {
   const { dark, colors } = useAppTheme();
+  const animation = useIsMotionReduced() ? 'fade' : 'default';
   const navigationTheme = useMemo(() => {
     const baseTheme = dark ? DarkTheme : DefaultTheme;
     const { primary, background } = colors;
@@ -19,7 +21,9 @@ export function RootStack({ children }: { children: ReactNode }) {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {children}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

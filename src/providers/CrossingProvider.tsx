@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { CrossingHandlerContext } from '@/hooks/useCrossingHandler';
 import { useRecordCrossing } from '@/hooks/useRecordCrossing';
 import { useServices } from '@/hooks/useServices';
-import { useSignOutCleanup } from '@/hooks/useSignOutCleanup';
 import { useAppSelector } from '@/store/hooks';
 import { selectNextDirection } from '@/store/trips/selectors';
 
@@ -29,8 +28,6 @@ export function CrossingProvider({ children }: { children: ReactNode }) {
     () => appShortcuts.subscribe((pressedDirection) => handleShortcut(pressedDirection)),
     [appShortcuts],
   );
-
-  useSignOutCleanup(() => appShortcuts.setShortcut(null));
 
   return <CrossingHandlerContext value={recordCrossing}>{children}</CrossingHandlerContext>;
 }

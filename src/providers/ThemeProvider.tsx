@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { useServices } from '@/hooks/useServices';
@@ -9,13 +9,27 @@ import { useSettings } from '@/hooks/useSettings';
 import { darkTheme, lightTheme } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
 
+function useReduceMotionSetting(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
+
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { appShell } = useServices();
   const { appearance } = useSettings().settings;
   const isSystemDark = useColorScheme() === 'dark';
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isDark = appearance === 'SYSTEM' ? isSystemDark : appearance === 'DARK';
-  const theme = isDark ? darkTheme : lightTheme;
+  const isMotionReduced = useReduceMotionSetting();
+  const theme = useMemo(
+    () => ({ ...(isDark ? darkTheme : lightTheme), animation: { scale: isMotionReduced ? 0 : 1 } }),
+    [isDark, isMotionReduced],
+  );
 
   useEffect(() => appShell.setBackgroundColor(theme.colors.background), [appShell, theme]);
 

@@ -16,6 +16,7 @@ import {
   type DownloadOptions,
 } from './documentStore';
 import type { Files } from './files';
+import { withTimeout } from './withTimeout';
 
 /**
  * Part of the stored format. It is well below Firestore's limit of 1 MiB, because a record's write
@@ -26,15 +27,7 @@ export const CHUNK_SIZE_BYTES = 250_000;
 const REQUEST_TIMEOUT_MS = 60_000;
 
 /** Without a connection, a Firestore write stays pending instead of rejecting. */
-function withTimeout<Result>(request: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Firestore did not reply within ${REQUEST_TIMEOUT_MS} ms`)),
-      REQUEST_TIMEOUT_MS,
-    );
-    request.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const limitRequest = <Result>(request: Promise<Result>) => withTimeout(request, REQUEST_TIMEOUT_MS);
 
 /**
  * Stores a file as `{remotePath}/chunks/0`, `1` and so on. The last chunk, which can be empty, is
@@ -54,14 +47,14 @@ export class FirestoreDocumentStore implements DocumentStore {
       throwIfAborted(signal);
       const bytes = this.files.readBytes(localUri, index * CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES);
       const chunk = { data: Bytes.fromUint8Array(bytes) };
-      await withTimeout(setDoc(this.getChunkReference(remotePath, index), chunk));
+      await limitRequest(setDoc(this.getChunkReference(remotePath, index), chunk));
     }
     return remotePath;
   }
 
   async get(remotePath: string, targetUri: string, { signal, onProgress }: DownloadOptions) {
     for (let index = 0; ; index++) {
-      const chunk = await withTimeout(getDocFromServer(this.getChunkReference(remotePath, index)));
+      const chunk = await limitRequest(getDocFromServer(this.getChunkReference(remotePath, index)));
       throwIfAborted(signal);
       if (!chunk.exists()) return false;
 
@@ -74,7 +67,7 @@ export class FirestoreDocumentStore implements DocumentStore {
 
   async remove(remotePath: string) {
     for (let index = (await this.countChunks(remotePath)) - 1; index >= 0; index--) {
-      await withTimeout(deleteDoc(this.getChunkReference(remotePath, index)));
+      await limitRequest(deleteDoc(this.getChunkReference(remotePath, index)));
     }
   }
 
@@ -84,6 +77,6 @@ export class FirestoreDocumentStore implements DocumentStore {
 
   private async countChunks(remotePath: string): Promise<number> {
     const chunks = collection(this.firestore, remotePath, 'chunks');
-    return (await withTimeout(getCountFromServer(chunks))).data().count;
+    return (await limitRequest(getCountFromServer(chunks))).data().count;
   }
 }

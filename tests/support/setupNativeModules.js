@@ -1,12 +1,9 @@
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  // The library's mock omits this hook.
-  useReducedMotion: () => true,
-}));
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+const { Dimensions } = require('react-native');
+
+// React Native's Jest preset reports a `fontScale` of 2, which selects the large-text layouts.
+const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phoneSize, screen: phoneSize });
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

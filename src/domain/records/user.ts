@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 
 import { createTextField, dateTimeField, idField } from './fields';
 
@@ -11,5 +11,3 @@ export const userSchema = object({
   displayName: createTextField(MAX_DISPLAY_NAME_LENGTH),
   createdAt: dateTimeField,
 });
-
-export type User = InferType<typeof userSchema>;

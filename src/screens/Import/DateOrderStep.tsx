@@ -34,7 +34,7 @@ export function DateOrderStep({ question, onChoose, onBack }: DateOrderStepProps
             key={dateOrder}
             title={exampleDate ? formatDate(exampleDate) : t('importTrips.dateOrder.notADate')}
             subtitle={t(`importTrips.dateOrder.orders.${dateOrder}`)}
-            trailing={<DaysAbsent count={daysAbsent} />}
+            figure={<DaysAbsent count={daysAbsent} />}
             hasChevron
             onPress={() => onChoose(dateOrder)}
           />

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { getOptionText, type Question } from '@/domain/practice/questionBank';
 import type { Answer } from '@/domain/practice/scores';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { LIMITED_FONT_SCALE, spacing } from '@/theme';
 
 import { Feedback } from './Feedback';
@@ -27,7 +27,7 @@ interface QuestionBodyProps {
 
 export function QuestionBody({ question, optionOrder, answer, onChoose }: QuestionBodyProps) {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef<ScrollView>(null);
   const [feedbackTop, setFeedbackTop] = useState<number | null>(null);
 

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { ChipGroup } from '@/components/ChipGroup';
+import { ChipFilter } from '@/components/ChipFilter';
 import { TOPICS, type Topic } from '@/domain/practice/questionBank';
-import { spacing } from '@/theme';
 
 interface TopicFilterProps {
   /** Null selects every topic. */
@@ -19,24 +17,11 @@ export function TopicFilter({ value, onChange }: TopicFilterProps) {
   ];
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <ChipGroup
-        label={t('questionBank.topic')}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </ScrollView>
+    <ChipFilter
+      label={t('questionBank.topic')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

@@ -1,15 +1,19 @@
 import type { FormikProps } from 'formik';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { bindField } from '@/components/bindField';
 import { DateField } from '@/components/DateField';
 import { TimeField } from '@/components/TimeField';
 import { isValidDate } from '@/domain/dates';
 import type { TripFormValues } from '@/domain/trips/tripForm';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
+
+// The time moves under the date when the text of either would be cut off.
+const FIELD_FRAME_WIDTH = 70;
+const DATE_TEXT_WIDTH = 104;
+const TIME_TEXT_WIDTH = 56;
 
 interface TripEndFieldsProps {
   form: FormikProps<TripFormValues>;
@@ -28,13 +32,13 @@ export function TripEndFields({
   onDateTyped,
 }: TripEndFieldsProps) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const dateField = bindField(form, `${end}.date`);
   const timeField = bindField(form, `${end}.time`);
 
   return (
-    <View style={[styles.fields, !isLargeText && styles.row]}>
-      <View style={!isLargeText && styles.date}>
+    <View style={styles.fields}>
+      <View style={[styles.date, { minWidth: FIELD_FRAME_WIDTH + DATE_TEXT_WIDTH * fontScale }]}>
         <DateField
           {...dateField}
           ref={dateInputRef}
@@ -48,7 +52,7 @@ export function TripEndFields({
           }}
         />
       </View>
-      <View style={!isLargeText && styles.time}>
+      <View style={[styles.time, { minWidth: FIELD_FRAME_WIDTH + TIME_TEXT_WIDTH * fontScale }]}>
         <TimeField
           {...timeField}
           hint={timeField.value === '' ? t('tripEditor.timeHint') : undefined}
@@ -60,8 +64,7 @@ export function TripEndFields({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   date: { flex: 4 },
   time: { flex: 3 },
 });

@@ -1,5 +1,6 @@
 import type { Crossing } from '@/domain/records/crossing';
 import type { LocationFix, LocationProvider } from '@/services/location';
+import { withTimeout } from '@/services/withTimeout';
 
 import { saveRecords } from '../records/saveRecords';
 import type { AppThunk } from '../types';
@@ -9,17 +10,11 @@ const FIX_TIMEOUT_MS = 15_000;
 
 /** Resolves to null if location is denied, switched off or slower than `FIX_TIMEOUT_MS`. */
 async function readLocation(location: LocationProvider): Promise<LocationFix | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await location.requestPermission())) return null;
-    const timeout = new Promise<null>((resolve) => {
-      timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    });
-    return await Promise.race([location.getCurrentFix(), timeout]);
+    return await withTimeout(location.getCurrentFix(), FIX_TIMEOUT_MS);
   } catch {
     return null;
-  } finally {
-    clearTimeout(timer);
   }
 }
 

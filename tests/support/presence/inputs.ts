@@ -56,7 +56,7 @@ const durationArbitrary = fc.oneof(
   fc.noBias(fc.integer({ min: 0, max: 900 })),
 );
 
-export function createRangeArbitrary(today, minOffset, maxOffset, duration = durationArbitrary) {
+function createRangeArbitrary(today, minOffset, maxOffset, duration = durationArbitrary) {
   return fc
     .tuple(createDayOffsetArbitrary(minOffset, maxOffset, WINDOW_EDGES), duration)
     .map(([startOffset, dayCount]) => ({
