@@ -58,6 +58,8 @@ const config: ExpoConfig = {
       '@sentry/react-native/expo',
       { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
     ],
+    // An app built with the iOS 27 SDK doesn't launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -75,7 +77,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: englishStrings.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect refuses a build without this text.
+        motionUsagePermission: englishStrings.ios.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#8a1fd6' }],

@@ -6,6 +6,7 @@ export interface FakeAppShell extends AppShell {
   languageCodes: string[];
   isSplashScreenVisible: boolean;
   backgroundColor: string | null;
+  colorScheme: string;
 }
 
 export function createFakeAppShell(): FakeAppShell {
@@ -14,9 +15,13 @@ export function createFakeAppShell(): FakeAppShell {
     languageCodes: ['en'],
     isSplashScreenVisible: true,
     backgroundColor: null,
+    colorScheme: 'unspecified',
     getLanguageCodes: () => appShell.languageCodes,
     hideSplashScreen() {
       appShell.isSplashScreenVisible = false;
+    },
+    setColorScheme(colorScheme) {
+      appShell.colorScheme = colorScheme;
     },
     setBackgroundColor(color) {
       appShell.backgroundColor = color;

@@ -1,15 +1,14 @@
-import type { CrossingDirection } from '@/domain/records/crossing';
-import type { AppShortcuts, CrossingShortcut } from '@/services/appShortcuts';
+import type { AppShortcuts, CrossingShortcut, ShortcutListener } from '@/services/appShortcuts';
 
 export interface FakeAppShortcuts extends AppShortcuts {
   shortcut: CrossingShortcut | null;
   /** Before the app subscribes, this is the press that launches it. */
-  pressShortcut(direction: CrossingDirection): void;
+  pressShortcut: ShortcutListener;
 }
 
 export function createFakeAppShortcuts(): FakeAppShortcuts {
-  const listeners = new Set<(direction: CrossingDirection) => void>();
-  let launchDirection: CrossingDirection | null = null;
+  const listeners = new Set<ShortcutListener>();
+  let launchUse: Parameters<ShortcutListener>[0] | null = null;
 
   const appShortcuts: FakeAppShortcuts = {
     shortcut: null,
@@ -18,13 +17,13 @@ export function createFakeAppShortcuts(): FakeAppShortcuts {
     },
     subscribe(listener) {
       listeners.add(listener);
-      if (launchDirection) listener(launchDirection);
-      launchDirection = null;
+      if (launchUse) listener(launchUse);
+      launchUse = null;
       return () => listeners.delete(listener);
     },
-    pressShortcut(direction) {
-      if (listeners.size === 0) launchDirection = direction;
-      for (const listener of listeners) listener(direction);
+    pressShortcut(use) {
+      if (listeners.size === 0) launchUse = use;
+      for (const listener of listeners) listener(use);
     },
   };
   return appShortcuts;

@@ -1,6 +1,9 @@
+import { toDateTimeInZone } from '@/domain/timeZone';
 import type { Clock } from '@/services/clock';
 
 export interface FakeClock extends Clock {
+  /** The phone's IANA time zone. Null is the zone of the process. */
+  timeZone: string | null;
   setNow(instant: Date | string): void;
   /** Stops the clock at its current time. `setNow` still moves it. */
   freeze(): void;
@@ -14,7 +17,9 @@ export function createFakeClock(): FakeClock {
   let frozenSystemMs: number | null = null;
   const getSystemMs = () => frozenSystemMs ?? Date.now();
 
-  return {
+  const clock: FakeClock = {
+    timeZone: null,
+    getLocalNow: () => toDateTimeInZone(clock.now(), clock.timeZone),
     now: () => new Date(getSystemMs() + offsetMs),
     setNow(instant) {
       offsetMs = new Date(instant).getTime() - getSystemMs();
@@ -27,4 +32,5 @@ export function createFakeClock(): FakeClock {
       frozenSystemMs = null;
     },
   };
+  return clock;
 }

@@ -11,7 +11,11 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.VIBRATE',
 ];
 
-const EXPECTED_IOS_KEYS = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+const EXPECTED_IOS_KEYS = [
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+];
 
 /** expo-dev-client adds this key, and a build phase that deletes it from release builds. */
 const DEV_LAUNCHER_KEY = 'NSLocalNetworkUsageDescription';

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LIMITED_FONT_SCALE, radii, spacing } from '@/theme';
+import { LIMITED_FONT_SCALE, radii, spacing, useAppTheme } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -14,30 +14,45 @@ interface AppDialogProps {
   onDismiss: () => void;
 }
 
-/** Paper renders `children` in a portal: they can't read the store or the navigator. */
+/** Unlike Paper's dialog, a native modal keeps screen readers off the screen behind it. */
 export function AppDialog({ isVisible, title, children, buttons, onDismiss }: AppDialogProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   if (!isVisible) return null;
   return (
-    <Portal>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <AppText
-            role="heading"
-            variant="headlineSmall"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
-        <View style={styles.buttons}>{buttons}</View>
-      </Dialog>
-    </Portal>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+      <Pressable
+        aria-hidden
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText
+              role="heading"
+              variant="headlineSmall"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>{buttons}</View>
+        </View>
+      </View>
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.large },
+  frame: { flex: 1, justifyContent: 'center', padding: spacing.xl, pointerEvents: 'box-none' },
+  dialog: { flexShrink: 1, paddingTop: spacing.xl, borderRadius: radii.large },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   buttons: {
     flexDirection: 'row',

@@ -6,7 +6,8 @@ import { DatePickerModal } from 'react-native-paper-dates';
 
 import { isValidDate, toLocalDate, type LocalDate } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/todaySlice';
 
 import { IconButton } from './IconButton';
 import { maskDate } from './inputMasks';
@@ -22,11 +23,11 @@ interface DateFieldProps extends TextFieldProps {
 /** A date that can be typed or picked. It spells a valid date out, so that a typo is noticed. */
 export function DateField({ suggestedDate, onChangeText, hint, ...fieldProps }: DateFieldProps) {
   const { t, i18n } = useTranslation();
-  const { clock } = useServices();
+  const today = useAppSelector(selectToday);
   const { formatDate } = useFormatter();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { label, value } = fieldProps;
-  const pickerDate = [value, suggestedDate ?? ''].find(isValidDate) ?? toLocalDate(clock.now());
+  const pickerDate = [value, suggestedDate ?? ''].find(isValidDate) ?? today;
 
   return (
     <>
@@ -59,7 +60,7 @@ export function DateField({ suggestedDate, onChangeText, hint, ...fieldProps }: 
           allowEditing={false}
           animationType="fade"
           startYear={1940}
-          endYear={clock.now().getFullYear() + 10}
+          endYear={moment(today).year() + 10}
           date={moment(pickerDate).toDate()}
           onDismiss={() => setIsPickerVisible(false)}
           onConfirm={({ date }) => {

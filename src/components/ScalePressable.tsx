@@ -25,7 +25,7 @@ export function ScalePressable({ style, disabled, ...pressableProps }: ScalePres
   const [pressProgress] = useState(() => new Animated.Value(0));
   const isMotionReduced = useIsMotionReduced();
 
-  const interpolate = (restingValue: number, pressedValue: number) =>
+  const interpolatePress = (restingValue: number, pressedValue: number) =>
     pressProgress.interpolate({ inputRange: [0, 1], outputRange: [restingValue, pressedValue] });
 
   const animateTo = (toValue: number) =>
@@ -36,8 +36,8 @@ export function ScalePressable({ style, disabled, ...pressableProps }: ScalePres
     }).start();
 
   const pressStyle = {
-    opacity: interpolate(disabled ? DISABLED_OPACITY : 1, PRESSED_OPACITY),
-    transform: [{ scale: interpolate(1, isMotionReduced ? 1 : PRESSED_SCALE) }],
+    opacity: interpolatePress(disabled ? DISABLED_OPACITY : 1, PRESSED_OPACITY),
+    transform: [{ scale: interpolatePress(1, isMotionReduced ? 1 : PRESSED_SCALE) }],
   };
 
   return (

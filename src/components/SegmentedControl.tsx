@@ -5,6 +5,7 @@ import { LIMITED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from 
 import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { ScalePressable } from './ScalePressable';
+import { TAB_ROLE } from './tabRole';
 
 export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProps<Value>) {
   const { colors } = useAppTheme();
@@ -15,7 +16,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
         return (
           <ScalePressable
             key={option.label}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}
@@ -40,5 +41,6 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.pill },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.pill },
+  // Without `overflow`, Android flattens the unselected view and later draws it with square corners.
+  segment: { flexGrow: 1, overflow: 'hidden', justifyContent: 'center', borderRadius: radii.pill },
 });

@@ -16,7 +16,12 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
     <ListRow
       {...rowProps}
       trailing={
-        <Switch aria-label={rowProps.title} value={value} onValueChange={onChange} hitSlop={12} />
+        <Switch
+          accessibilityLabel={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={12}
+        />
       }
     />
   );

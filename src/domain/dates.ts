@@ -12,7 +12,9 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
+export const DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ssZ';
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const DATE_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d[+-]\d{2}:[0-5]\d$/;
 
@@ -69,7 +71,7 @@ export function isValidDateTime(text: string): boolean {
 
 /** Formats `instant` in the device's time zone. */
 export function toDateTime(instant: Date): DateTime {
-  return moment(instant).locale('en').format('YYYY-MM-DDTHH:mm:ssZ');
+  return moment(instant).format(DATE_TIME_FORMAT);
 }
 
 /** Returns the date of `instant` in the device's time zone. */

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 
+import { MS_PER_MINUTE } from '@/domain/dates';
 import { useAppDispatch } from '@/store/hooks';
 import { requestSync } from '@/store/sync';
 import { refreshToday } from '@/store/todaySlice';
 
 import { useOnForeground } from './useOnForeground';
 import { useServices } from './useServices';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Keeps today's date current, and syncs on returning to the foreground. */
 export function useAppLifecycle(): void {

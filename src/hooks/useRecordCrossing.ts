@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toDateTime } from '@/domain/dates';
 import type { CrossingDirection } from '@/domain/records/crossing';
 import { useAppDispatch } from '@/store/hooks';
 import { attachLocation } from '@/store/trips/attachLocation';
@@ -49,7 +48,7 @@ export function useRecordCrossing(): (direction: CrossingDirection) => void {
       return;
     }
     haptics.playSuccess();
-    showTapToast(t(`tap.saved.${direction}`, { time: formatTime(toDateTime(tap.tappedAt)) }));
+    showTapToast(t(`tap.saved.${direction}`, { time: formatTime(tap.occurredAt) }));
     if ((await whenLocated) === 'UNAVAILABLE') showTapToast(t('tap.savedWithoutLocation'));
   }
 

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
 /** Keeps the hint or error under the focused input visible too. */
@@ -7,10 +8,12 @@ const INPUT_MARGIN = 48;
 /** Returns the props of a scroll view that keeps its focused input in view while the keyboard is open. */
 export function useScrollToFocusedInput() {
   const ref = useRef<ScrollView>(null);
+  const navigation = use(NavigationContext);
   const scrollOffset = useRef(0);
 
   const scrollToFocusedInput = useCallback(() => {
-    if (!Keyboard.isVisible()) return;
+    // Covered screens stay mounted. A screen outside a navigator has no `navigation`.
+    if (!Keyboard.isVisible() || navigation?.isFocused() === false) return;
     // The types omit that no input may be focused.
     const input = TextInput.State.currentlyFocusedInput() as TextInput | null;
     ref.current?.getNativeScrollRef()?.measureInWindow((_x, viewportTop, _width, viewportHeight) =>
@@ -21,7 +24,7 @@ export function useScrollToFocusedInput() {
         if (distance > 0) ref.current?.scrollTo({ y: scrollOffset.current + distance });
       }),
     );
-  }, []);
+  }, [navigation]);
 
   // iOS shrinks the scroll view before this event, and Android after it, which `onLayout` covers.
   useEffect(() => {

@@ -31,13 +31,13 @@ export function createFormatter(t: TFunction) {
   /** A range that spans two years shows both, whatever `showsYear` is. */
   function formatDateRange(start: LocalDate, end: LocalDate, { showsYear = true } = {}): string {
     const endPattern = showsYear ? 'date' : 'dayAndMonth';
-    const join = (startName: PatternName, endName: PatternName) =>
+    const formatEnds = (startName: PatternName, endName: PatternName) =>
       `${formatDate(start, startName)} – ${formatDate(end, endName)}`;
 
     if (getLocalDate(start) === getLocalDate(end)) return formatDate(start, endPattern);
-    if (start.slice(0, 4) !== end.slice(0, 4)) return join('date', 'date');
-    if (start.slice(0, 7) !== end.slice(0, 7)) return join('dayAndMonth', endPattern);
-    return join(
+    if (start.slice(0, 4) !== end.slice(0, 4)) return formatEnds('date', 'date');
+    if (start.slice(0, 7) !== end.slice(0, 7)) return formatEnds('dayAndMonth', endPattern);
+    return formatEnds(
       'sameMonthRangeStart',
       showsYear ? 'sameMonthRangeEndWithYear' : 'sameMonthRangeEnd',
     );

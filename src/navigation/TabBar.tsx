@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
+import { TAB_ROLE } from '@/components/tabRole';
 import { spacing, useAppTheme } from '@/theme';
 
 import type { TabParamList } from './types';
@@ -33,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <ScalePressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CrossingHandlerContext } from '@/hooks/useCrossingHandler';
 import { useRecordCrossing } from '@/hooks/useRecordCrossing';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { ShortcutListener } from '@/services/appShortcuts';
 import { useAppSelector } from '@/store/hooks';
 import { selectNextDirection } from '@/store/trips/selectors';
 
@@ -16,7 +18,10 @@ export function CrossingProvider({ children }: { children: ReactNode }) {
   const { appShortcuts, crashReporter } = useServices();
   const recordCrossing = useRecordCrossing();
   const direction = useAppSelector(selectNextDirection);
-  const handleShortcut = useEffectEvent(recordCrossing);
+  const showToast = useToast();
+  const handleShortcut = useEffectEvent<ShortcutListener>((use) =>
+    use === 'EXPIRED' ? showToast({ message: t('tap.shortcutExpired') }) : recordCrossing(use),
+  );
 
   useEffect(() => {
     const title = t(`tap.button.${direction}`);
@@ -24,10 +29,7 @@ export function CrossingProvider({ children }: { children: ReactNode }) {
   }, [appShortcuts, crashReporter, direction, t]);
 
   // The pressed direction is passed on, so that an outdated shortcut is refused and not reversed.
-  useEffect(
-    () => appShortcuts.subscribe((pressedDirection) => handleShortcut(pressedDirection)),
-    [appShortcuts],
-  );
+  useEffect(() => appShortcuts.subscribe((use) => handleShortcut(use)), [appShortcuts]);
 
   return <CrossingHandlerContext value={recordCrossing}>{children}</CrossingHandlerContext>;
 }

@@ -9,6 +9,8 @@ import { useSettings } from '@/hooks/useSettings';
 import { darkTheme, lightTheme } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
 
+const COLOR_SCHEMES = { SYSTEM: 'unspecified', LIGHT: 'light', DARK: 'dark' } as const;
+
 function useReduceMotionSetting(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
@@ -31,6 +33,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     [isDark, isMotionReduced],
   );
 
+  useEffect(() => appShell.setColorScheme(COLOR_SCHEMES[appearance]), [appShell, appearance]);
   useEffect(() => appShell.setBackgroundColor(theme.colors.background), [appShell, theme]);
 
   if (!areFontsLoaded && !fontError) return null;

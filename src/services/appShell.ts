@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
 
 /** The native application around the React tree. */
 export interface AppShell {
@@ -10,6 +11,8 @@ export interface AppShell {
   getLanguageCodes(): string[];
   hideSplashScreen(): void;
   setBackgroundColor(color: string): void;
+  /** Applies to system views too, such as the share sheet. `unspecified` follows the phone. */
+  setColorScheme(colorScheme: 'light' | 'dark' | 'unspecified'): void;
 }
 
 /** Keeps the splash screen visible until `hideSplashScreen` is called. */
@@ -19,6 +22,7 @@ export function createAppShell(): AppShell {
     version: Constants.expoConfig?.version ?? '',
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     hideSplashScreen: SplashScreen.hide,
+    setColorScheme: Appearance.setColorScheme,
     setBackgroundColor: (color) => void setBackgroundColorAsync(color),
   };
 }

@@ -1,9 +1,17 @@
+import * as QuickActions from 'expo-quick-actions';
+
+import { createAppShortcuts } from './appShortcuts';
+
 const mockStoredValues = new Map();
 let mockLaunchAction;
 
 jest.mock('expo-quick-actions', () => ({
-  initial: mockLaunchAction,
-  addListener: () => ({ remove() {} }),
+  __esModule: true,
+  get initial() {
+    return mockLaunchAction;
+  },
+  addListener: jest.fn(),
+  setItems: jest.fn(async () => {}),
 }));
 jest.mock('./keyValueStorage', () => ({
   asyncStorage: {
@@ -12,39 +20,65 @@ jest.mock('./keyValueStorage', () => ({
   },
 }));
 
-/** Loads the module as a new process would, launched by the shortcut offered at `offeredAt`. */
+const createAction = (offeredAt) => ({ params: { direction: 'EXIT_CANADA', offeredAt } });
+
+const emitAction = (action) => QuickActions.addListener.mock.lastCall[0](action);
+
+/** Starts a new process, launched by the shortcut offered at `offeredAt` if it is given. */
 function launchApp(offeredAt) {
-  jest.resetModules();
-  mockLaunchAction = { id: 'crossing', params: { direction: 'EXIT_CANADA', offeredAt } };
-  return jest.requireActual('./appShortcuts').deviceAppShortcuts;
+  mockLaunchAction = offeredAt && createAction(offeredAt);
+  return createAppShortcuts();
 }
 
-async function collectDirections(appShortcuts) {
-  const directions = [];
-  appShortcuts.subscribe((direction) => directions.push(direction));
+async function collectUses(appShortcuts) {
+  const uses = [];
+  appShortcuts.subscribe((use) => uses.push(use));
   await new Promise(setImmediate);
-  return directions;
+  return uses;
 }
 
-afterEach(() => {
+function advanceClock(durationMs) {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
+}
+
+beforeEach(() => {
   mockStoredValues.clear();
-  jest.restoreAllMocks();
+  advanceClock(0);
 });
 
 test('only the first subscriber gets the launch', async () => {
   const appShortcuts = launchApp('1');
-  expect(await collectDirections(appShortcuts)).toEqual(['EXIT_CANADA']);
-  expect(await collectDirections(appShortcuts)).toEqual([]);
+  expect(await collectUses(appShortcuts)).toEqual(['EXIT_CANADA']);
+  expect(await collectUses(appShortcuts)).toEqual([]);
 });
 
 test('a repeated launch intent is ignored, and a new one is not', async () => {
-  await collectDirections(launchApp('1'));
-  expect(await collectDirections(launchApp('1'))).toEqual([]);
-  expect(await collectDirections(launchApp('2'))).toEqual(['EXIT_CANADA']);
+  await collectUses(launchApp('1'));
+  expect(await collectUses(launchApp('1'))).toEqual([]);
+  expect(await collectUses(launchApp('2'))).toEqual(['EXIT_CANADA']);
 });
 
-test('a launch expires while it waits for a subscriber', async () => {
+test('a launch that waits over a minute for a subscriber is reported as expired', async () => {
   const appShortcuts = launchApp('1');
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61_000);
-  expect(await collectDirections(appShortcuts)).toEqual([]);
+  advanceClock(61_000);
+  expect(await collectUses(appShortcuts)).toEqual(['EXPIRED']);
+});
+
+test('a use in an old process without screens waits for the next subscriber', async () => {
+  const appShortcuts = launchApp();
+  advanceClock(3_600_000);
+  emitAction(createAction('1'));
+  expect(await collectUses(appShortcuts)).toEqual(['EXIT_CANADA']);
+});
+
+test('two real uses of the same direction are both reported', async () => {
+  const appShortcuts = launchApp();
+  await appShortcuts.setShortcut({ direction: 'EXIT_CANADA', title: 'USA Entry' });
+  const uses = await collectUses(appShortcuts);
+  for (let count = 0; count < 2; count++) {
+    advanceClock(1000);
+    emitAction(QuickActions.setItems.mock.lastCall[0][0]);
+    await new Promise(setImmediate);
+  }
+  expect(uses).toEqual(['EXIT_CANADA', 'EXIT_CANADA']);
 });

@@ -1,7 +1,7 @@
 import type { Environment } from '@/config/environment';
 
 import { createAppShell } from './appShell';
-import { deviceAppShortcuts } from './appShortcuts';
+import { createAppShortcuts } from './appShortcuts';
 import { createFirebaseAuth } from './auth';
 import { deviceClipboard } from './clipboard';
 import { systemClock } from './clock';
@@ -35,7 +35,7 @@ export function createServices(
     // First, so that it reports an error in the set-up of the others.
     crashReporter: createSentryCrashReporter(sentryDsn),
     appShell: createAppShell(),
-    appShortcuts: deviceAppShortcuts,
+    appShortcuts: createAppShortcuts(),
     auth: createFirebaseAuth(firebaseClients, asyncStorage),
     clipboard: deviceClipboard,
     clock: systemClock,

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { toLocalDate, type LocalDate } from '@/domain/dates';
+import { getLocalDate, type LocalDate } from '@/domain/dates';
 
 import type { AppThunk, RootState } from './types';
 
@@ -17,6 +17,6 @@ export const selectToday = (state: RootState): LocalDate => state.today;
 
 export function refreshToday(): AppThunk {
   return (dispatch, _getState, { services }) => {
-    dispatch(todaySlice.actions.todayChanged(toLocalDate(services.clock.now())));
+    dispatch(todaySlice.actions.todayChanged(getLocalDate(services.clock.getLocalNow())));
   };
 }

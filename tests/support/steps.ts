@@ -1,5 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/tabRole';
+
 import { advanceTime } from './renderApp';
 
 const user = userEvent.setup({ advanceTimers: (ms) => jest.advanceTimersByTime(ms) });
@@ -12,7 +14,7 @@ async function pressByRole(role, name) {
 /** Presses the last match, which is the dialog's button while a dialog is open. */
 export const pressButton = (name) => pressByRole('button', name);
 
-export const openTab = (name) => pressByRole('tab', name);
+export const openTab = (name) => pressByRole(TAB_ROLE, name);
 
 export const chooseOption = (name) => pressByRole('radio', name);
 

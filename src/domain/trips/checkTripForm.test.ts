@@ -7,7 +7,7 @@ const CONTEXT = {
   original: undefined,
   trips: [createTrip()],
   profile: createProfile(),
-  now: new Date('2024-03-01T09:41:00-05:00'),
+  now: '2024-03-01T09:41:00-05:00',
 };
 
 /** Each end is `date` or `date time`. Returns the problem codes by field. */

@@ -1,4 +1,4 @@
-import { isValidTime, toLocalDate, type DateTime } from '../dates';
+import { getLocalDate, isValidTime, MS_PER_MINUTE, type DateTime } from '../dates';
 import type { FieldProblem, FormProblems } from '../fieldProblem';
 import type { Profile } from '../records/profile';
 import type { Trip } from '../records/trip';
@@ -20,7 +20,7 @@ interface TripFormContext {
   original: TripWithCrossings | undefined;
   trips: readonly Trip[];
   profile: Profile;
-  now: Date;
+  now: DateTime;
 }
 
 function checkTime({ date, time }: TripEndValues, isTapped: boolean): FieldProblem | undefined {
@@ -31,7 +31,7 @@ function checkTime({ date, time }: TripEndValues, isTapped: boolean): FieldProbl
 
 function checkFields(values: TripFormValues, context: TripFormContext): FormProblems {
   const { original, profile, now } = context;
-  const today = toLocalDate(now);
+  const today = getLocalDate(now);
   return {
     'departure.date': checkTripDate(values.departure.date, profile, today),
     'departure.time': checkTime(values.departure, hasCrossing(original, 'EXIT_CANADA')),
@@ -44,13 +44,13 @@ function checkFields(values: TripFormValues, context: TripFormContext): FormProb
 
 /** The form has no seconds, so instants are compared by the minute. Null if no time was given. */
 function toEpochMinute(dateTime: DateTime | null, { time }: TripEndValues): number | null {
-  return dateTime === null || time === '' ? null : Math.floor(Date.parse(dateTime) / 60_000);
+  return dateTime === null || time === '' ? null : Math.floor(Date.parse(dateTime) / MS_PER_MINUTE);
 }
 
-function checkOrder(values: TripFormValues, trip: Trip, now: Date): FormProblems | undefined {
+function checkOrder(values: TripFormValues, trip: Trip, now: DateTime): FormProblems | undefined {
   const departureMinute = toEpochMinute(trip.departureAt, values.departure);
   const returnMinute = toEpochMinute(trip.returnAt, values.return);
-  const currentMinute = now.getTime() / 60_000;
+  const currentMinute = Date.parse(now) / MS_PER_MINUTE;
 
   if (trip.returnAt !== null && values.return.date < values.departure.date) {
     return { 'return.date': { code: 'returnBeforeDeparture' } };

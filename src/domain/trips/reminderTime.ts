@@ -1,6 +1,4 @@
-import type { DateTime } from '../dates';
-
-const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY, type DateTime } from '../dates';
 
 /** Returns the first instant after `now` that is a whole number of intervals after the departure. */
 export function getNextReminderTime(departureAt: DateTime, intervalDays: number, now: Date): Date {

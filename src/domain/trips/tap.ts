@@ -1,4 +1,4 @@
-import { toDateTime } from '../dates';
+import type { DateTime } from '../dates';
 import type { Crossing, CrossingDirection } from '../records/crossing';
 import { DEFAULT_DESTINATION, type Trip, type TripReason } from '../records/trip';
 
@@ -19,7 +19,7 @@ export function getDoubleTapWaitMs(crossings: readonly Crossing[], now: Date): n
 interface TapContext {
   openTrips: readonly Trip[];
   defaultReason: TripReason | null;
-  now: Date;
+  occurredAt: DateTime;
   createId: () => string;
 }
 
@@ -27,8 +27,7 @@ interface TapContext {
  * Returns the records of the next crossing. A return closes every open trip: two offline phones
  * can each open one, and whichever the user keeps needs its return.
  */
-export function createTapRecords({ openTrips, defaultReason, now, createId }: TapContext) {
-  const occurredAt = toDateTime(now);
+export function createTapRecords({ openTrips, defaultReason, occurredAt, createId }: TapContext) {
   const direction: CrossingDirection = openTrips.length === 0 ? 'EXIT_CANADA' : 'ENTER_CANADA';
 
   const trips: Trip[] =
@@ -51,7 +50,7 @@ export function createTapRecords({ openTrips, defaultReason, now, createId }: Ta
     tripId: trip.id,
     direction,
     occurredAt,
-    tappedAt: now.getTime(),
+    tappedAt: Date.parse(occurredAt),
     latitude: null,
     longitude: null,
     accuracyM: null,
@@ -63,5 +62,5 @@ export function createTapRecords({ openTrips, defaultReason, now, createId }: Ta
 
 /** True if the crossing's time was edited, so that its location is from another moment. */
 export function isCrossingCorrected({ occurredAt, tappedAt }: Crossing): boolean {
-  return Math.abs(Date.parse(occurredAt) - tappedAt) >= 1000;
+  return Date.parse(occurredAt) !== tappedAt;
 }

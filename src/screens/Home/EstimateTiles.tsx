@@ -34,7 +34,7 @@ export function EstimateTiles() {
           <InfoTile
             label={t('home.daysRemaining')}
             value={formatNumber(daysRemaining)}
-            caption={t('home.daysToSpare', { count: eligibleDays - REQUIRED_DAYS })}
+            caption={t('home.surplusDays', { count: eligibleDays - REQUIRED_DAYS })}
           />
         </TileRow>
       </>

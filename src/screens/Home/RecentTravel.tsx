@@ -6,35 +6,42 @@ import { FlagWidthIcon } from '@/components/FlagWidthIcon';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { countDaysAbsent } from '@/domain/presence';
+import type { Trip } from '@/domain/records/trip';
 import { useTripText } from '@/hooks/useTripText';
 import { useAppSelector } from '@/store/hooks';
 import { selectPresenceEstimate } from '@/store/presence/selectors';
 import { selectToday } from '@/store/todaySlice';
 import { selectOpenTrip, selectSortedTrips } from '@/store/trips/selectors';
 
-export function RecentTravel() {
+function RecentTripRow({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTripDates } = useTripText();
   const today = useAppSelector(selectToday);
+  const showsYear = !trip.departureAt.startsWith(today.slice(0, 4));
+  const dates = formatTripDates(trip, { showsYear });
+
+  return (
+    <ListRow
+      leading={<Flag countryCode={trip.destination} />}
+      title={t(trip.returnAt === null ? 'home.currentTrip' : 'home.lastTrip', { dates })}
+      subtitle={t('common.daysAbsent', { count: countDaysAbsent(trip, today) })}
+      onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
+    />
+  );
+}
+
+export function RecentTravel() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { absenceDays } = useAppSelector(selectPresenceEstimate);
   const openTrip = useAppSelector(selectOpenTrip);
   const newestTrip = useAppSelector(selectSortedTrips).at(-1);
   const trip = openTrip ?? newestTrip;
-  if (!trip) return null;
-
-  const dates = formatTripDates(trip, {
-    showsYear: !trip.departureAt.startsWith(today.slice(0, 4)),
-  });
 
   return (
     <RowGroup>
-      <ListRow
-        leading={<Flag countryCode={trip.destination} />}
-        title={openTrip ? t('home.currentTrip', { dates }) : t('home.lastTrip', { dates })}
-        subtitle={t('common.daysAbsent', { count: countDaysAbsent(trip, today) })}
-        onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
-      />
+      {trip && <RecentTripRow trip={trip} />}
       <ListRow
         leading={<FlagWidthIcon name="pencil-outline" />}
         title={openTrip ? t('home.forgotReturn') : t('home.forgotDeparture')}

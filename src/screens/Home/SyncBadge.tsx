@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppDialog } from '@/components/AppDialog';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
-import { useToast } from '@/hooks/useToast';
 import { useAppSelector } from '@/store/hooks';
 import { selectSyncStatus } from '@/store/sync';
 import { LIMITED_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
@@ -19,25 +21,35 @@ const ICONS = {
 export function SyncBadge() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const showToast = useToast();
+  const [isExplained, setIsExplained] = useState(false);
+  const closeDialog = () => setIsExplained(false);
   const { kind, unsyncedCount } = useAppSelector(selectSyncStatus);
   const color = kind === 'FAILED' ? 'error' : 'onSurfaceVariant';
   const backgroundColor = kind === 'FAILED' ? colors.errorContainer : colors.surfaceVariant;
 
   return (
-    <ScalePressable
-      onPress={() => showToast({ message: t(`sync.explanation.${kind}`) })}
-      style={styles.target}
-    >
-      <View style={[styles.badge, { backgroundColor }]}>
-        <Icon name={ICONS[kind]} color={color} size={16} />
-        <AppText variant="bodySmall" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-          {kind === 'OFFLINE' && unsyncedCount > 0
-            ? t('sync.offlineWithCount', { count: unsyncedCount })
-            : t(`sync.status.${kind}`)}
+    <>
+      <ScalePressable onPress={() => setIsExplained(true)} style={styles.target}>
+        <View style={[styles.badge, { backgroundColor }]}>
+          <Icon name={ICONS[kind]} color={color} size={16} />
+          <AppText variant="bodySmall" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {kind === 'OFFLINE' && unsyncedCount > 0
+              ? t('sync.offlineWithCount', { count: unsyncedCount })
+              : t(`sync.status.${kind}`)}
+          </AppText>
+        </View>
+      </ScalePressable>
+      <AppDialog
+        isVisible={isExplained}
+        title={t(`sync.status.${kind}`)}
+        onDismiss={closeDialog}
+        buttons={<Button variant="text" label={t('common.close')} onPress={closeDialog} />}
+      >
+        <AppText variant="bodyLarge" color="onSurfaceVariant">
+          {t(`sync.explanation.${kind}`)}
         </AppText>
-      </View>
-    </ScalePressable>
+      </AppDialog>
+    </>
   );
 }
 

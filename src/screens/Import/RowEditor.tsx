@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { bindField } from '@/components/bindField';
 import { Button } from '@/components/Button';
@@ -53,6 +52,12 @@ export function RowEditor({ reviewedRow, defaults, onChange, onClose }: RowEdito
   const isNoteTooLong = note.length > MAX_NOTE_LENGTH;
   const requestClose = () => (form.dirty ? setIsPromptVisible(true) : onClose());
 
+  function discardChanges() {
+    setIsPromptVisible(false);
+    // iOS can't dismiss a modal in the same frame as the modal above it.
+    requestAnimationFrame(onClose);
+  }
+
   const title = t('importReview.row', { rowNumber: row.rowNumber });
   const footer = (
     <View style={styles.buttons}>
@@ -78,65 +83,59 @@ export function RowEditor({ reviewedRow, defaults, onChange, onClose }: RowEdito
       navigationBarTranslucent
       onRequestClose={requestClose}
     >
-      {/* The app's own portal host is behind this modal, where a dialog would be hidden. */}
-      <Portal.Host>
-        <Screen
-          header={<StackHeader isModal title={title} onBack={requestClose} />}
-          footer={footer}
-        >
-          <Notice
-            tone={status === 'problem' ? 'warning' : 'info'}
-            title={describeRowProblem(reviewedRow)}
-            message={truncateText(row.sourceText, MAX_SOURCE_TEXT_LENGTH)}
-          />
+      <Screen header={<StackHeader isModal title={title} onBack={requestClose} />} footer={footer}>
+        <Notice
+          tone={status === 'problem' ? 'warning' : 'info'}
+          title={describeRowProblem(reviewedRow)}
+          message={truncateText(row.sourceText, MAX_SOURCE_TEXT_LENGTH)}
+        />
+        <DateField
+          {...bindField(form, 'departureDate')}
+          label={t('tripEditor.departure.date')}
+          suggestedDate={returnDate}
+        />
+        {!isOpen && (
           <DateField
-            {...bindField(form, 'departureDate')}
-            label={t('tripEditor.departure.date')}
-            suggestedDate={returnDate}
+            {...bindField(form, 'returnDate')}
+            label={t('tripEditor.return.date')}
+            suggestedDate={departureDate}
           />
-          {!isOpen && (
-            <DateField
-              {...bindField(form, 'returnDate')}
-              label={t('tripEditor.return.date')}
-              suggestedDate={departureDate}
+        )}
+        <RowGroup>
+          {row.returnDate === null && (
+            <SwitchRow
+              title={t('importReview.stillAway')}
+              value={isOpen}
+              onChange={(value) => void form.setFieldValue('isOpen', value)}
             />
           )}
-          <RowGroup>
-            {row.returnDate === null && (
-              <SwitchRow
-                title={t('importReview.stillAway')}
-                value={isOpen}
-                onChange={(value) => void form.setFieldValue('isOpen', value)}
-              />
-            )}
-            <DestinationRow
-              value={destination}
-              onChange={(code) => void form.setFieldValue('destination', code)}
-            />
-            <ReasonRow
-              title={t('trips.reason')}
-              description={t('trips.reasonDescription')}
-              value={reason}
-              onChange={(value) => void form.setFieldValue('reason', value)}
-            />
-          </RowGroup>
-          <TextField
-            {...bindField(form, 'note')}
-            label={t('common.optionalLabel', { label: t('tripEditor.note') })}
-            hint={`${note.length}/${MAX_NOTE_LENGTH}`}
-            error={isNoteTooLong ? t('validation.textTooLong') : undefined}
-            multiline
+          <DestinationRow
+            value={destination}
+            onChange={(code) => void form.setFieldValue('destination', code)}
           />
-          <DiscardDialog
-            guard={{
-              isPromptVisible,
-              discardChanges: onClose,
-              keepEditing: () => setIsPromptVisible(false),
-              closeScreen: onClose,
-            }}
+          <ReasonRow
+            title={t('trips.reason')}
+            description={t('trips.reasonDescription')}
+            value={reason}
+            onChange={(value) => void form.setFieldValue('reason', value)}
           />
-        </Screen>
-      </Portal.Host>
+        </RowGroup>
+        <TextField
+          {...bindField(form, 'note')}
+          label={t('common.optionalLabel', { label: t('tripEditor.note') })}
+          hint={`${note.length}/${MAX_NOTE_LENGTH}`}
+          error={isNoteTooLong ? t('validation.textTooLong') : undefined}
+          multiline
+        />
+        <DiscardDialog
+          guard={{
+            isPromptVisible,
+            discardChanges,
+            keepEditing: () => setIsPromptVisible(false),
+            closeScreen: onClose,
+          }}
+        />
+      </Screen>
     </Modal>
   );
 }

@@ -70,3 +70,11 @@ test('a chosen language overrides the phone’s, also after a restart', async ()
   await restart();
   expect(screen.getByText('Au Canada')).toBeOnTheScreen();
 });
+
+test('the appearance also applies to system views', async () => {
+  const { services } = await renderApp();
+  await openTab('More');
+  await pressButton('Appearance');
+  await chooseOption('Dark');
+  expect(services.appShell.colorScheme).toBe('dark');
+});

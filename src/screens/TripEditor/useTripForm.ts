@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createPlanReplacementChanges, toTripEntry } from '@/domain/plans/startedPlan';
+import { mergeEdits } from '@/domain/records/mergeEdits';
 import type { PlannedTrip } from '@/domain/records/plannedTrip';
 import { DEFAULT_DESTINATION } from '@/domain/records/trip';
 import { checkTripForm } from '@/domain/trips/checkTripForm';
@@ -9,12 +10,12 @@ import { createTripSaveChanges } from '@/domain/trips/tripChanges';
 import {
   createTripFromForm,
   EMPTY_TRIP_END,
-  mergeTripEdits,
   toTripFormValues,
   type TripFormValues,
   type TripWithCrossings,
 } from '@/domain/trips/tripForm';
 import { useAppForm } from '@/hooks/useAppForm';
+import { useGetUser } from '@/hooks/useGetUser';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -35,6 +36,7 @@ export function useTripForm(
   const { formatTripDates } = useTripText();
   const saveRecords = useSaveRecords();
   const showToast = useToast();
+  const getUser = useGetUser();
   const profile = useAppSelector(selectRequiredProfile);
   const today = useAppSelector(selectToday);
   const trips = useAppSelector(selectTrips);
@@ -52,16 +54,22 @@ export function useTripForm(
   );
 
   const applyEdits = (values: TripFormValues) =>
-    original ? mergeTripEdits(initialValues, values, toTripFormValues(original)) : values;
+    original ? mergeEdits(initialValues, values, toTripFormValues(original)) : values;
 
   const checkValues = (values: TripFormValues) =>
-    checkTripForm(applyEdits(values), { tripId, original, trips, profile, now: clock.now() });
+    checkTripForm(applyEdits(values), {
+      tripId,
+      original,
+      trips,
+      profile,
+      now: clock.getLocalNow(),
+    });
 
   async function saveTrip(values: TripFormValues): Promise<boolean> {
     const trip = createTripFromForm(applyEdits(values), tripId, original?.trip);
     const crossings = original?.crossings ?? [];
     const tripChanges = createTripSaveChanges({ trip, crossings });
-    const planChanges = plan && createPlanReplacementChanges(plan, trip, profile);
+    const planChanges = plan && createPlanReplacementChanges(plan, trip, getUser());
     const isStored = await saveRecords({
       upsert: { ...tripChanges.upsert, ...planChanges?.upsert },
       remove: { ...tripChanges.remove, ...planChanges?.remove },

@@ -44,6 +44,8 @@ export function DayMark({ kind, dayOfMonth, isToday = false }: DayMarkProps) {
 
   return (
     <View
+      // Android draws a flattened view with square corners when it later gains a background.
+      collapsable={false}
       style={[
         styles.mark,
         dayOfMonth === undefined ? styles.legendMark : styles.dayMark,

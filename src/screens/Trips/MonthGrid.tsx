@@ -38,7 +38,7 @@ export function MonthGrid({ days, onPressDay }: MonthGridProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useAppSelector(selectToday);
-  const overhang = useWindowDimensions().width < MIN_PADDED_WIDTH ? spacing.md : spacing.xxs;
+  const negativeMargin = useWindowDimensions().width < MIN_PADDED_WIDTH ? spacing.md : spacing.xxs;
   const weekdayNames = moment.localeData(t('formats.momentLocale')).weekdaysShort();
 
   function renderDay(day: CalendarDay | undefined, weekday: number) {
@@ -69,7 +69,7 @@ export function MonthGrid({ days, onPressDay }: MonthGridProps) {
   }
 
   return (
-    <View style={{ marginHorizontal: -overhang }}>
+    <View style={{ marginHorizontal: -negativeMargin }}>
       <View aria-hidden style={styles.week}>
         {weekdayNames.map((name) => (
           <AppText

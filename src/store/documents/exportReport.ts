@@ -1,4 +1,3 @@
-import { toDateTime } from '@/domain/dates';
 import type { PrintableHtml } from '@/domain/documents/printableHtml';
 import type { ReportData } from '@/domain/reports/reportData';
 import { createReportRecord } from '@/domain/reports/reportRecord';
@@ -35,7 +34,7 @@ export function recordReport(report: ReportData, documentId?: string): AppThunk<
   return (dispatch, getState, { services: { clock, idGenerator } }) => {
     const record = createReportRecord(report, selectReports(getState()), {
       id: idGenerator.createId(),
-      generatedAt: toDateTime(clock.now()),
+      generatedAt: clock.getLocalNow(),
     });
     const reports = [{ ...record, documentId: documentId ?? record.documentId }];
     return dispatch(saveRecords({ upsert: { reports } }));

@@ -1,4 +1,3 @@
-import { toDateTime } from '@/domain/dates';
 import { MAX_DOCUMENT_BYTES, type DocumentDetails } from '@/domain/documents/documentDetails';
 import type { PrintableHtml } from '@/domain/documents/printableHtml';
 import {
@@ -45,7 +44,7 @@ export function saveDocument(
       pageCount: source.pageCount,
       sizeBytes,
       remotePath: null,
-      createdAt: toDateTime(clock.now()),
+      createdAt: clock.getLocalNow(),
     };
     if (await dispatch(saveRecords({ upsert: { documents: [document] } }))) {
       return { documentId: id };

@@ -1,3 +1,4 @@
+import type { DateTime } from '@/domain/dates';
 import type { Crossing, CrossingDirection } from '@/domain/records/crossing';
 import { createTapRecords, getDoubleTapWaitMs } from '@/domain/trips/tap';
 
@@ -8,7 +9,13 @@ import type { AppThunk, RootState } from '../types';
 import { selectNextDirection, selectOpenTrips } from './selectors';
 
 export type TapResult =
-  | { kind: 'RECORDED'; crossings: Crossing[]; tappedAt: Date; whenStored: Promise<boolean> }
+  | {
+      kind: 'RECORDED';
+      crossings: Crossing[];
+      tappedAt: Date;
+      occurredAt: DateTime;
+      whenStored: Promise<boolean>;
+    }
   | { kind: 'DOUBLE_TAP'; waitMs: number }
   /** `direction` was outdated, for example by a crossing from another phone. */
   | { kind: 'WRONG_DIRECTION' };
@@ -24,14 +31,21 @@ export function recordCrossing(direction: CrossingDirection): AppThunk<TapResult
     if (waitMs > 0) return { kind: 'DOUBLE_TAP', waitMs };
     if (direction !== selectNextDirection(state)) return { kind: 'WRONG_DIRECTION' };
 
+    const occurredAt = services.clock.getLocalNow();
     const records = createTapRecords({
       openTrips: selectOpenTrips(state),
       defaultReason: selectProfile(state)?.defaultReason ?? null,
-      now,
+      occurredAt,
       createId: () => services.idGenerator.createId(),
     });
     const whenStored = dispatch(saveRecords({ upsert: records }));
-    return { kind: 'RECORDED', crossings: records.crossings, tappedAt: now, whenStored };
+    return {
+      kind: 'RECORDED',
+      crossings: records.crossings,
+      tappedAt: now,
+      occurredAt,
+      whenStored,
+    };
   };
 }
 
