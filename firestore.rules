@@ -71,23 +71,25 @@ service cloud.firestore {
     }
 
     function isUser(data) {
-      return hasOnlyFields(data, ['email', 'displayName', 'createdAt'])
+      return hasOnlyFields(data, ['email', 'displayName', 'createdAt', 'historyConfirmedFrom',
+          'safetyMarginDays', 'expectedReturn'])
         && isText(data.email, 320)
         && isText(data.displayName, 60)
-        && isDateTime(data.createdAt);
+        && isDateTime(data.createdAt)
+        && (data.historyConfirmedFrom == null || isDate(data.historyConfirmedFrom))
+        && isCount(data.safetyMarginDays) && data.safetyMarginDays <= 365
+        && (data.expectedReturn == null || (data.expectedReturn.size() == 2
+          && isId(data.expectedReturn.tripId) && isDate(data.expectedReturn.date)));
     }
 
     function isProfile(data) {
       return hasOnlyFields(data, ['prStartDate', 'temporaryStartDate', 'excludedPeriods',
-          'defaultReason', 'hasConfirmedNoPastTrips', 'safetyMarginDays', 'expectedReturn'])
+          'defaultReason', 'historyUnconfirmedBefore'])
         && isDate(data.prStartDate)
         && (data.temporaryStartDate == null || isDate(data.temporaryStartDate))
         && isPeriodList(data.excludedPeriods)
         && isReason(data.defaultReason)
-        && data.hasConfirmedNoPastTrips is bool
-        && isCount(data.safetyMarginDays) && data.safetyMarginDays <= 365
-        && (data.expectedReturn == null || (data.expectedReturn.size() == 2
-          && isId(data.expectedReturn.tripId) && isDate(data.expectedReturn.date)));
+        && isDate(data.historyUnconfirmedBefore);
     }
 
     function isTrip(data) {

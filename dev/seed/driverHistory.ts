@@ -1,6 +1,6 @@
 import { addDays, toDayNumber, type DateTime, type LocalDate } from '@/domain/dates';
 import type { Crossing, CrossingDirection } from '@/domain/records/crossing';
-import { DEFAULT_SAFETY_MARGIN_DAYS, PROFILE_ID, type Profile } from '@/domain/records/profile';
+import { PROFILE_ID, type Profile } from '@/domain/records/profile';
 import { DEFAULT_DESTINATION, type Trip } from '@/domain/records/trip';
 
 const MINUTES_PER_DAY = 1440;
@@ -80,9 +80,7 @@ export function createDriverHistory(options: DriverHistoryOptions): DriverHistor
     temporaryStartDate,
     excludedPeriods: [],
     defaultReason: 'TRANSPORTATION_JOB',
-    hasConfirmedNoPastTrips: false,
-    safetyMarginDays: DEFAULT_SAFETY_MARGIN_DAYS,
-    expectedReturn: null,
+    historyUnconfirmedBefore: today,
   };
   return { profile, trips, crossings };
 }

@@ -29,5 +29,5 @@ export function createTestRecords(name: TestAccountName, today: LocalDate): Reco
     name === 'traveller'
       ? createTravellerHistory(today)
       : createDriverHistory({ tripCount: DRIVER_TRIP_COUNT, today, seed: 1 });
-  return { trips, crossings, profile: [{ ...profile, hasConfirmedNoPastTrips: true }] };
+  return { trips, crossings, profile: [profile] };
 }

@@ -1,6 +1,6 @@
 import { addDays, createDateTime, type LocalDate } from '@/domain/dates';
 import type { Crossing, CrossingDirection } from '@/domain/records/crossing';
-import { DEFAULT_SAFETY_MARGIN_DAYS, PROFILE_ID, type Profile } from '@/domain/records/profile';
+import { PROFILE_ID, type Profile } from '@/domain/records/profile';
 import type { Trip } from '@/domain/records/trip';
 
 import { FAKE_FIX } from '../fakes/fakeLocation';
@@ -36,9 +36,7 @@ export function createTravellerHistory(today: LocalDate) {
     temporaryStartDate: addDays(today, -1090),
     excludedPeriods: [],
     defaultReason: null,
-    hasConfirmedNoPastTrips: false,
-    safetyMarginDays: DEFAULT_SAFETY_MARGIN_DAYS,
-    expectedReturn: null,
+    historyUnconfirmedBefore: today,
   };
   const trips = TRIPS.map(({ daysAgo, nights, ...details }, index) => ({
     ...details,

@@ -1,8 +1,9 @@
 import { createDateTime, isValidDate, UNKNOWN_TIME } from './dates';
 import type { DateRange, LocalDate } from './dates';
 import { checkEndDate, checkPastDate, type FieldProblem, type FormProblems } from './fieldProblem';
-import { DEFAULT_SAFETY_MARGIN_DAYS, PROFILE_ID, type Profile } from './records/profile';
-import type { Trip, TripReason } from './records/trip';
+import { getFirstStatusDate, PROFILE_ID, type Profile } from './records/profile';
+import { DEFAULT_DESTINATION, type Trip, type TripReason } from './records/trip';
+import type { User } from './records/user';
 import { checkTripDate } from './trips/tripRules';
 
 export interface ProfileFormValues {
@@ -15,6 +16,23 @@ export interface ProfileFormValues {
   isInCanada: boolean;
   departureDate: string;
   destination: string;
+}
+
+export function toProfileFormValues(user: User, profile: Profile | undefined): ProfileFormValues {
+  return {
+    displayName: user.displayName,
+    prStartDate: profile?.prStartDate ?? '',
+    temporaryStartDate: profile?.temporaryStartDate ?? '',
+    excludedPeriods: profile?.excludedPeriods ?? [],
+    defaultReason: profile?.defaultReason ?? null,
+    isInCanada: true,
+    departureDate: '',
+    destination: DEFAULT_DESTINATION,
+  };
+}
+
+function toStatusDates({ prStartDate, temporaryStartDate }: ProfileFormValues) {
+  return { prStartDate, temporaryStartDate: temporaryStartDate || null };
 }
 
 function checkTemporaryStart({
@@ -35,7 +53,7 @@ export function checkProfileForm(values: ProfileFormValues, today: LocalDate): F
   if (!values.isInCanada) {
     const areStatusDatesValid = !problems.prStartDate && !problems.temporaryStartDate;
     problems.departureDate = areStatusDatesValid
-      ? checkTripDate(values.departureDate, createProfileFromForm(values), today)
+      ? checkTripDate(values.departureDate, toStatusDates(values), today)
       : checkPastDate(values.departureDate, today);
   }
   // An end date can be in the future: probation, for example, has a known end.
@@ -46,21 +64,30 @@ export function checkProfileForm(values: ProfileFormValues, today: LocalDate): F
   return problems;
 }
 
-/** The fields that the form does not show come from `existingProfile`. */
+function getHistoryUnconfirmedBefore(
+  values: ProfileFormValues,
+  existingProfile: Profile | undefined,
+  today: LocalDate,
+): LocalDate {
+  if (!existingProfile) return values.isInCanada ? today : values.departureDate;
+  // No trip could be entered before the previous first date, so the added time has none.
+  const previousFirstDate = getFirstStatusDate(existingProfile);
+  const isMovedEarlier = getFirstStatusDate(toStatusDates(values)) < previousFirstDate;
+  return isMovedEarlier ? previousFirstDate : existingProfile.historyUnconfirmedBefore;
+}
+
+/** `existingProfile` is undefined at set-up. */
 export function createProfileFromForm(
   values: ProfileFormValues,
-  existingProfile?: Profile,
+  existingProfile: Profile | undefined,
+  today: LocalDate,
 ): Profile {
   return {
     id: PROFILE_ID,
-    hasConfirmedNoPastTrips: false,
-    safetyMarginDays: DEFAULT_SAFETY_MARGIN_DAYS,
-    expectedReturn: null,
-    ...existingProfile,
-    prStartDate: values.prStartDate,
-    temporaryStartDate: values.temporaryStartDate || null,
+    ...toStatusDates(values),
     excludedPeriods: values.excludedPeriods,
     defaultReason: values.defaultReason,
+    historyUnconfirmedBefore: getHistoryUnconfirmedBefore(values, existingProfile, today),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Services } from '@/services/types';
 
 import { startFileSync } from './documents/fileSync';
 import { openPersistedStore } from './persistence/persistedStore';
-import { createAccountStorage } from './persistence/storedFormat';
+import { createAccountStorage, NewerFormatError } from './persistence/storedFormat';
 import { connectionSlice } from './sync/connectionSlice';
 import { startSyncEngine } from './sync/syncEngine';
 import type { SyncTask } from './sync/types';
@@ -47,6 +47,22 @@ function runExclusively<Result extends AccountSession | undefined>(
 /** Rejects, without writing, if the stored state is unreadable or has a newer format. */
 export function openAccountSession(userId: string, services: Services): Promise<AccountSession> {
   return runExclusively(userId, services.storage, () => createSession(userId, services));
+}
+
+/**
+ * Like `openAccountSession`, but erases a stored state that is still unreadable, so that the first
+ * pull runs again. It erases neither the account's files nor a state with a newer format.
+ */
+export function recoverAccountSession(userId: string, services: Services): Promise<AccountSession> {
+  return runExclusively(userId, services.storage, async () => {
+    try {
+      return await createSession(userId, services);
+    } catch (error) {
+      if (error instanceof NewerFormatError) throw error;
+      await createAccountStorage(services.storage, userId).erase();
+      return createSession(userId, services);
+    }
+  });
 }
 
 async function createSession(userId: string, services: Services): Promise<AccountSession> {

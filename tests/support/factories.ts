@@ -1,6 +1,19 @@
-import { DEFAULT_SAFETY_MARGIN_DAYS, PROFILE_ID } from '@/domain/records/profile';
+import { PROFILE_ID } from '@/domain/records/profile';
+import { DEFAULT_USER_SETTINGS } from '@/domain/records/user';
 
 let lastId = 0;
+
+/** The default is the user of `renderApp`, who has not confirmed the past trips. */
+export function createUser(overrides = {}) {
+  return {
+    id: 'test-user',
+    email: 'alex@example.com',
+    displayName: 'Alex',
+    createdAt: '2024-03-01T09:00:00-05:00',
+    ...DEFAULT_USER_SETTINGS,
+    ...overrides,
+  };
+}
 
 export function createProfile(overrides = {}) {
   return {
@@ -9,9 +22,7 @@ export function createProfile(overrides = {}) {
     temporaryStartDate: null,
     excludedPeriods: [],
     defaultReason: null,
-    hasConfirmedNoPastTrips: true,
-    safetyMarginDays: DEFAULT_SAFETY_MARGIN_DAYS,
-    expectedReturn: null,
+    historyUnconfirmedBefore: '2024-03-01',
     ...overrides,
   };
 }

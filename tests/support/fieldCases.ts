@@ -23,6 +23,9 @@ function createTextCase(maxLength) {
 export const FIELD_CASES = [
   ['user', 'email', createTextCase(320)],
   ['user', 'displayName', createTextCase(MAX_DISPLAY_NAME_LENGTH)],
+  ['user', 'historyConfirmedFrom', { valid: [null], invalid: [true, '2020-1-1'] }],
+  ['user', 'safetyMarginDays', { valid: [0, 365], invalid: [-1, 366, 1.5] }],
+  ['user', 'expectedReturn', { valid: [null], invalid: [{ tripId: 'trip' }] }],
   ['profile', 'prStartDate', { valid: ['2020-02-29'], invalid: [null, '2020-13-01', '2020-1-1'] }],
   ['profile', 'temporaryStartDate', { valid: [null], invalid: ['2020-01-01x'] }],
   [
@@ -37,8 +40,7 @@ export const FIELD_CASES = [
     },
   ],
   ['profile', 'defaultReason', { valid: [null], invalid: ['ADMIN'] }],
-  ['profile', 'safetyMarginDays', { valid: [0, 365], invalid: [-1, 366, 1.5] }],
-  ['profile', 'expectedReturn', { valid: [null], invalid: [{ tripId: 'trip' }] }],
+  ['profile', 'historyUnconfirmedBefore', { valid: ['2020-02-29'], invalid: [null, true] }],
   ['trips', 'departureAt', { valid: ['2023-05-01T23:59:59+05:30'], invalid: ['2023-05-01', ''] }],
   ['trips', 'returnAt', { valid: [null], invalid: ['2023-05-01T09:00:00Z'] }],
   ['trips', 'destination', { valid: ['MX'], invalid: ['us', 'USA'] }],

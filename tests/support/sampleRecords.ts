@@ -1,16 +1,21 @@
-import { createCrossing, createProfile, createTrip } from './factories';
+import { createCrossing, createProfile, createTrip, createUser } from './factories';
 
 const DATE_TIME = '2024-03-01T09:00:00-05:00';
 
 /** One valid record for each collection, with every optional field filled in. */
 export function createSampleRecords(userId) {
   return {
-    user: { id: userId, email: 'amara@example.com', displayName: 'Amara', createdAt: DATE_TIME },
+    user: createUser({
+      id: userId,
+      email: 'amara@example.com',
+      displayName: 'Amara',
+      historyConfirmedFrom: '2019-01-15',
+      expectedReturn: { tripId: 'trip', date: '2024-04-01' },
+    }),
     profile: createProfile({
       temporaryStartDate: '2019-01-15',
       excludedPeriods: [{ startDate: '2020-01-01', endDate: '2020-02-29' }],
       defaultReason: 'TRANSPORTATION_JOB',
-      expectedReturn: { tripId: 'trip', date: '2024-04-01' },
     }),
     trips: createTrip({ id: 'trip', reason: 'FAMILY', note: 'Buffalo' }),
     crossings: createCrossing({ id: 'crossing' }),

@@ -1,8 +1,6 @@
 import { createScenarioProfile, createScenarioTrip } from '../records';
 import type { Scenario } from '../scenario';
-import { pressButton, scrollToText, waitForText } from '../steps';
-
-const WITHOUT_TRIPS = { profile: [createScenarioProfile({})] };
+import { fillField, pressButton, scrollToText, waitForText } from '../steps';
 
 export const scenarios: Scenario[] = [
   { name: 'home', steps: (page) => waitForText(page, 'In Canada') },
@@ -38,8 +36,12 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'home-past-trips',
-    start: { account: 'new', records: WITHOUT_TRIPS },
-    steps: (page) => waitForText(page, 'Add your past trips'),
+    start: { account: 'new' },
+    async steps(page) {
+      await fillField(page, 'Permanent resident since', '20250114');
+      await pressButton(page, 'Start counting');
+      await waitForText(page, 'Add your past trips');
+    },
   },
   {
     name: 'home-met',

@@ -51,4 +51,21 @@ export const scenarios: Scenario[] = [
     'Couldn’t load your records',
   ),
   showStartState('read-error', { storageFailure: 'read' }, 'Couldn’t open your records'),
+  {
+    name: 'read-error-retried',
+    start: { storageFailure: 'read' },
+    async steps(page) {
+      await pressButton(page, 'Retry');
+      await waitForText(page, 'Download my records again');
+    },
+  },
+  {
+    name: 'read-error-confirm',
+    start: { storageFailure: 'read' },
+    async steps(page) {
+      await pressButton(page, 'Retry');
+      await pressButton(page, 'Download my records again');
+      await waitForText(page, 'Replace the records on this phone?');
+    },
+  },
 ];

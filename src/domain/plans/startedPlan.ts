@@ -1,8 +1,8 @@
 import type { LocalDate } from '../dates';
 import type { RecordChanges } from '../records/collections';
 import type { PlannedTrip } from '../records/plannedTrip';
-import type { Profile } from '../records/profile';
 import type { Trip } from '../records/trip';
+import type { User } from '../records/user';
 import type { TripFormValues } from '../trips/tripForm';
 
 /** A recorded trip has no future date, so a plan that ends after `today` becomes an open trip. */
@@ -21,11 +21,11 @@ export function toTripEntry(
 export function createPlanReplacementChanges(
   plan: PlannedTrip,
   trip: Trip,
-  profile: Profile,
+  user: User,
 ): RecordChanges {
   const expectedReturn = { tripId: trip.id, date: plan.endDate };
   return {
-    upsert: { profile: trip.returnAt === null ? [{ ...profile, expectedReturn }] : [] },
+    upsert: { user: trip.returnAt === null ? [{ ...user, expectedReturn }] : [] },
     remove: { plannedTrips: [plan.id] },
   };
 }

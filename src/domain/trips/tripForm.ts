@@ -83,26 +83,3 @@ export function createTripFromForm(values: TripFormValues, id: string, originalT
 export function isSameTripEnd(first: TripEndValues, second: TripEndValues): boolean {
   return first.date === second.date && first.time === second.time;
 }
-
-/**
- * Applies the fields that differ between `initial` and `edited` to `current`. A return that was
- * recorded while the editor was open, on this phone or another, is therefore kept.
- */
-export function mergeTripEdits(
-  initial: TripFormValues,
-  edited: TripFormValues,
-  current: TripFormValues,
-): TripFormValues {
-  const mergeEnd = (end: 'departure' | 'return') =>
-    isSameTripEnd(initial[end], edited[end]) ? current[end] : edited[end];
-  const mergeField = <Field extends keyof TripFormValues>(field: Field) =>
-    initial[field] === edited[field] ? current[field] : edited[field];
-
-  return {
-    departure: mergeEnd('departure'),
-    return: mergeEnd('return'),
-    destination: mergeField('destination'),
-    reason: mergeField('reason'),
-    note: mergeField('note'),
-  };
-}

@@ -4,8 +4,23 @@ export const storage = {
   writeFailedMessage:
     'Your latest changes could be lost if the app closes. Free up some space, then retry.',
   readFailedTitle: 'Couldn’t open your records',
-  readFailedMessage:
-    'Nothing was changed or erased. Try again, and if that doesn’t help, restart your phone and update the app.',
+  readFailedMessage: {
+    READ_FAILED:
+      'Nothing was changed or erased. Try again, and if that doesn’t help, restart your phone and update the app.',
+    RETRY_FAILED:
+      'They still can’t be opened. If restarting your phone doesn’t help, you can download them again from your account.',
+    RECOVERY_FAILED:
+      'This phone’s storage isn’t responding. Your synced records are safe in your account. Free up some space, restart your phone and try again.',
+    NEWER_FORMAT:
+      'They were saved by a newer version of the app. Update the app to open them. Nothing was changed or erased.',
+  },
+  recovery: {
+    action: 'Download my records again',
+    confirmTitle: 'Replace the records on this phone?',
+    confirmMessage:
+      'Changes that haven’t synced will be lost, so check your latest trips afterwards. PDFs on this phone are kept. You’ll need a connection.',
+    confirm: 'Replace',
+  },
 };
 
 export const sync = {

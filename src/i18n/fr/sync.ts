@@ -4,8 +4,23 @@ export const storage = {
   writeFailedMessage:
     'Vos dernières modifications pourraient être perdues si l’application se ferme. Libérez de l’espace, puis réessayez.',
   readFailedTitle: 'Impossible d’ouvrir vos données',
-  readFailedMessage:
-    'Rien n’a été modifié ni effacé. Réessayez et, au besoin, redémarrez votre téléphone et mettez l’application à jour.',
+  readFailedMessage: {
+    READ_FAILED:
+      'Rien n’a été modifié ni effacé. Réessayez et, au besoin, redémarrez votre téléphone et mettez l’application à jour.',
+    RETRY_FAILED:
+      'Elles ne s’ouvrent toujours pas. Si redémarrer votre téléphone ne règle rien, vous pouvez les télécharger de nouveau à partir de votre compte.',
+    RECOVERY_FAILED:
+      'Le stockage de ce téléphone ne répond pas. Vos données synchronisées sont intactes dans votre compte. Libérez de l’espace, redémarrez votre téléphone et réessayez.',
+    NEWER_FORMAT:
+      'Elles ont été enregistrées par une version plus récente de l’application. Mettez-la à jour pour les ouvrir. Rien n’a été modifié ni effacé.',
+  },
+  recovery: {
+    action: 'Retélécharger mes données',
+    confirmTitle: 'Remplacer les données de ce téléphone?',
+    confirmMessage:
+      'Les modifications non synchronisées seront perdues : vérifiez ensuite vos derniers voyages. Les PDF de ce téléphone sont conservés. Une connexion est nécessaire.',
+    confirm: 'Remplacer',
+  },
 };
 
 export const sync = {

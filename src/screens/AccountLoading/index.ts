@@ -1,2 +1,2 @@
 export { FirstPullScreen } from './FirstPullScreen';
-export { ReadErrorScreen } from './ReadErrorScreen';
+export { ReadErrorScreen, type ReadFailure } from './ReadErrorScreen';

@@ -72,7 +72,7 @@ test('the chosen margin moves the date and is saved', async () => {
   await advanceTime(5000);
 
   expect(screen.getByText('Mar 7, 2025')).toBeOnTheScreen();
-  expect(getServerRecords('profile')).toMatchObject([{ safetyMarginDays: 7 }]);
+  expect(getServerRecords('user')).toMatchObject([{ safetyMarginDays: 7 }]);
 });
 
 test('the date without pre-PR credit counts PR days alone', async () => {

@@ -8,12 +8,13 @@ import { InfoTile, TileRow } from '@/components/InfoTile';
 import { SectionHeader } from '@/components/SectionHeader';
 import { findDateWithMargin, findDateWithoutPrePrCredit, REQUIRED_DAYS } from '@/domain/presence';
 import { useEligibilityDateText } from '@/hooks/useEligibilityDateText';
+import { useGetUser } from '@/hooks/useGetUser';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useAppSelector } from '@/store/hooks';
 import {
   selectPresenceEstimate,
   selectPresenceInput,
-  selectRequiredProfile,
+  selectSafetyMarginDays,
 } from '@/store/presence/selectors';
 import { selectOpenTrip } from '@/store/trips/selectors';
 
@@ -24,17 +25,17 @@ export function SaferDates() {
   const { t } = useTranslation();
   const formatEligibilityDate = useEligibilityDateText();
   const saveRecords = useSaveRecords();
-  const profile = useAppSelector(selectRequiredProfile);
+  const getUser = useGetUser();
   const input = useAppSelector(selectPresenceInput);
   const { eligibilityDate, prePrCredit } = useAppSelector(selectPresenceEstimate);
   const isOutside = useAppSelector(selectOpenTrip) !== undefined;
-  const marginDays = profile.safetyMarginDays;
+  const marginDays = useAppSelector(selectSafetyMarginDays);
   const marginDate = useMemo(() => findDateWithMargin(input, marginDays), [input, marginDays]);
   const dateWithoutCredit = useMemo(() => findDateWithoutPrePrCredit(input), [input]);
   const requiredDays = REQUIRED_DAYS;
 
   function saveMargin(safetyMarginDays: number) {
-    void saveRecords({ upsert: { profile: [{ ...profile, safetyMarginDays }] } });
+    void saveRecords({ upsert: { user: [{ ...getUser(), safetyMarginDays }] } });
   }
 
   return (

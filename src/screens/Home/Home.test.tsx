@@ -3,13 +3,7 @@ import { AppState } from 'react-native';
 
 import { createProfile, createTrip } from '../../../tests/support/factories';
 import { advanceTime, renderApp } from '../../../tests/support/renderApp';
-import {
-  enterTrip,
-  expectEligibleDays,
-  fillField,
-  openTab,
-  pressButton,
-} from '../../../tests/support/steps';
+import { expectEligibleDays, fillField, pressButton } from '../../../tests/support/steps';
 
 const RECENT_PROFILE = createProfile({ prStartDate: '2023-03-01' });
 const OPEN_TRIP = createTrip({ departureAt: '2024-02-20T08:00:00-05:00', returnAt: null });
@@ -50,34 +44,6 @@ describe('the estimate', () => {
     const { services, user } = await renderApp();
     await user.press(screen.getByRole('link', { name: 'Official guidance' }));
     expect(services.links.openedUrls).toEqual([expect.stringContaining('https://www.canada.ca/')]);
-  });
-});
-
-describe('the prompt for past trips', () => {
-  const records = { profile: [createProfile({ hasConfirmedNoPastTrips: false })] };
-  const queryPrompt = () => screen.queryByText('Add your past trips');
-
-  test('stays after a tapped trip', async () => {
-    await renderApp({ records });
-    await pressButton('USA Entry');
-    await advanceTime(60_000);
-    await pressButton('Canada Return');
-    expect(queryPrompt()).toBeOnTheScreen();
-  });
-
-  test('ends when a past trip is added', async () => {
-    await renderApp({ records });
-    await enterTrip('2023-05-01', '2023-05-05');
-    await pressButton('Save');
-    await openTab('Home');
-    expect(queryPrompt()).toBeNull();
-  });
-
-  test('ends when the user confirms that there are none', async () => {
-    await renderApp({ records });
-    await pressButton('I have none');
-    await pressButton('Confirm');
-    expect(queryPrompt()).toBeNull();
   });
 });
 

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
+import { getFirstStatusDate } from '@/domain/records/profile';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useGetUser } from '@/hooks/useGetUser';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useAppSelector } from '@/store/hooks';
 import { selectPresenceEstimate, selectRequiredProfile } from '@/store/presence/selectors';
@@ -15,6 +17,7 @@ export function PastTripsPrompt() {
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const saveRecords = useSaveRecords();
+  const getUser = useGetUser();
   const profile = useAppSelector(selectRequiredProfile);
   const { prePr, pr } = useAppSelector(selectPresenceEstimate);
   const needsPastTrips = useAppSelector(selectNeedsPastTrips);
@@ -25,7 +28,8 @@ export function PastTripsPrompt() {
 
   function confirmNoPastTrips() {
     setIsConfirming(false);
-    void saveRecords({ upsert: { profile: [{ ...profile, hasConfirmedNoPastTrips: true }] } });
+    const historyConfirmedFrom = getFirstStatusDate(profile);
+    void saveRecords({ upsert: { user: [{ ...getUser(), historyConfirmedFrom }] } });
   }
 
   return (

@@ -65,6 +65,18 @@ describe('the location', () => {
     ]);
   });
 
+  test.each([
+    [59, { ...FAKE_FIX, locationSource: 'GPS' }],
+    [61, { latitude: null, longitude: null, locationSource: 'NONE' }],
+  ])('with permission granted after %i seconds is stored as %j', async (delaySeconds, expected) => {
+    const { services, getServerRecords } = await renderApp();
+    services.location.requestPermission = () =>
+      new Promise((resolve) => setTimeout(resolve, delaySeconds * 1000, true));
+    await pressButton('USA Entry');
+    await advanceTime(70_000);
+    expect(getServerRecords('crossings')).toMatchObject([expected]);
+  });
+
   test('being switched off is reported', async () => {
     await tapWithLocationMode('off');
     expect(screen.getByText('Saved without location')).toBeOnTheScreen();

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/DateField';
 import { checkUpcomingDate } from '@/domain/fieldProblem';
+import { useGetUser } from '@/hooks/useGetUser';
 import { useLiveDateError } from '@/hooks/useLiveDateError';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useAppSelector } from '@/store/hooks';
-import { selectExpectedReturnDate, selectRequiredProfile } from '@/store/presence/selectors';
+import { selectExpectedReturnDate } from '@/store/presence/selectors';
 import { selectToday } from '@/store/todaySlice';
 
 /** Saves a valid or empty date at once. `tripId` is the open trip. */
@@ -14,7 +15,7 @@ export function ExpectedReturnField({ tripId }: { tripId: string }) {
   const { t } = useTranslation();
   const saveRecords = useSaveRecords();
   const today = useAppSelector(selectToday);
-  const profile = useAppSelector(selectRequiredProfile);
+  const getUser = useGetUser();
   const storedDate = useAppSelector(selectExpectedReturnDate);
   const [invalidText, setInvalidText] = useState<string | null>(null);
   const text = invalidText ?? storedDate ?? '';
@@ -25,7 +26,7 @@ export function ExpectedReturnField({ tripId }: { tripId: string }) {
     setInvalidText(isValid ? null : date);
     if (!isValid) return;
     const expectedReturn = date === '' ? null : { tripId, date };
-    void saveRecords({ upsert: { profile: [{ ...profile, expectedReturn }] } });
+    void saveRecords({ upsert: { user: [{ ...getUser(), expectedReturn }] } });
   }
 
   return (

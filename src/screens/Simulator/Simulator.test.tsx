@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlan, createProfile, createTrip } from '../../../tests/support/factories';
+import {
+  createPlan,
+  createProfile,
+  createTrip,
+  createUser,
+} from '../../../tests/support/factories';
 import { advanceTime, renderApp } from '../../../tests/support/renderApp';
 import { fillField, openTab, pressButton } from '../../../tests/support/steps';
 
@@ -80,7 +85,7 @@ describe('the expected return', () => {
 
   test('can be cleared', async () => {
     const expectedReturn = { tripId: OPEN_TRIP.id, date: '2024-03-11' };
-    await openSimulator({ trips: [OPEN_TRIP], profile: [{ ...PROFILE, expectedReturn }] });
+    await openSimulator({ trips: [OPEN_TRIP], user: [createUser({ expectedReturn })] });
 
     await fillField(EXPECTED_RETURN, '');
 
@@ -90,7 +95,7 @@ describe('the expected return', () => {
   test('of an earlier trip does not apply to the open one', async () => {
     const expectedReturn = { tripId: 'earlier-trip', date: '2024-03-11' };
 
-    await openSimulator({ trips: [OPEN_TRIP], profile: [{ ...PROFILE, expectedReturn }] });
+    await openSimulator({ trips: [OPEN_TRIP], user: [createUser({ expectedReturn })] });
 
     expect(screen.getAllByText('Feb 28, 2025')).toHaveLength(2);
   });

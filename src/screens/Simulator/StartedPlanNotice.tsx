@@ -8,10 +8,10 @@ import { createPlanReplacementChanges } from '@/domain/plans/startedPlan';
 import type { PlannedTrip } from '@/domain/records/plannedTrip';
 import type { Trip } from '@/domain/records/trip';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useGetUser } from '@/hooks/useGetUser';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useToast } from '@/hooks/useToast';
 import { useAppSelector } from '@/store/hooks';
-import { selectRequiredProfile } from '@/store/presence/selectors';
 import { selectToday } from '@/store/todaySlice';
 import { selectOpenTrip } from '@/store/trips/selectors';
 
@@ -23,13 +23,13 @@ export function StartedPlanNotice({ plan }: { plan: PlannedTrip }) {
   const saveRecords = useSaveRecords();
   const showToast = useToast();
   const today = useAppSelector(selectToday);
-  const profile = useAppSelector(selectRequiredProfile);
+  const getUser = useGetUser();
   const openTrip = useAppSelector(selectOpenTrip);
   const [isDeleting, setIsDeleting] = useState(false);
   const date = formatDate(plan.endDate, 'dayAndMonth');
 
   async function saveExpectedReturn(trip: Trip) {
-    const isStored = await saveRecords(createPlanReplacementChanges(plan, trip, profile));
+    const isStored = await saveRecords(createPlanReplacementChanges(plan, trip, getUser()));
     if (isStored) showToast({ message: t('simulator.startedPlan.returnSaved', { date }) });
   }
 

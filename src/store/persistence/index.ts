@@ -1,1 +1,2 @@
 export { retryWrite, selectHasWriteError } from './persistenceSlice';
+export { NewerFormatError } from './storedFormat';

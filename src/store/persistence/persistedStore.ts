@@ -8,7 +8,7 @@ import { persistenceSlice } from './persistenceSlice';
 import {
   createAccountStorage,
   FORMAT_VERSION,
-  fromSnapshot,
+  readStoredState,
   STORED_SLICES,
   toSnapshot,
   type StoredState,
@@ -29,8 +29,7 @@ export async function openPersistedStore(
   extra: Omit<ThunkExtra, 'writeState'>,
 ): Promise<PersistedStore> {
   const accountStorage = createAccountStorage(extra.services.storage, extra.userId);
-  const snapshot = await accountStorage.read();
-  const restoredState = snapshot && (await fromSnapshot(snapshot));
+  const restoredState = await readStoredState(accountStorage);
 
   let stagedState: StoredState | undefined;
   let closing: Promise<unknown> | undefined;

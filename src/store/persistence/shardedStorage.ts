@@ -22,6 +22,8 @@ const manifestSchema = object({
   ).required(),
 });
 
+const headerSchema = manifestSchema.pick(['header']);
+
 type Manifest = InferType<typeof manifestSchema>;
 
 interface Shard {
@@ -50,13 +52,17 @@ export class ShardedStorage {
     this.manifestKey = `${keyPrefix}manifest`;
   }
 
-  /** Resolves to undefined if nothing is stored. Rejects if any part is unreadable. */
-  async read(): Promise<Snapshot | undefined> {
+  /**
+   * Resolves to undefined if nothing is stored. Rejects if any part is unreadable. `checkHeader`
+   * runs before the lists are parsed, and can throw.
+   */
+  async read(checkHeader: (header: object) => void): Promise<Snapshot | undefined> {
     const values = new Map(await this.storage.multiGet(await this.listKeys()));
     this.knownShardKeys = new Set([...values.keys()].filter((key) => key !== this.manifestKey));
     if (!values.has(this.manifestKey)) return undefined;
 
     const manifestJson: unknown = JSON.parse(values.get(this.manifestKey) ?? 'null');
+    checkHeader(headerSchema.validateSync(manifestJson, { strict: true }).header);
     const manifest = manifestSchema.validateSync(manifestJson, { strict: true });
     const lists: Snapshot['lists'] = {};
     for (const { name, itemCount, shardGenerations } of manifest.lists) {
@@ -116,8 +122,9 @@ export class ShardedStorage {
 
   /** Removes the manifest first, so that an interruption leaves no unreadable snapshot. */
   async erase(): Promise<void> {
+    const keys = await this.listKeys();
     await this.storage.multiRemove([this.manifestKey]);
-    await this.storage.multiRemove(await this.listKeys());
+    await this.storage.multiRemove(keys);
   }
 
   /** Reuses each committed shard whose items are unchanged. */

@@ -36,13 +36,21 @@ export function toSnapshot({ records, preferences, ...otherSlices }: StoredState
   };
 }
 
-/** Migrates an older format. Rejects a newer one, which this version of the app would damage. */
-export async function fromSnapshot(snapshot: Snapshot): Promise<StoredState> {
-  const header = snapshot.header as Partial<StoredState>;
+/** The stored state is from a later version of the app, and this version would damage it. */
+export class NewerFormatError extends Error {}
+
+function checkFormatVersion(header: Partial<StoredState>): void {
   const version = header._persist?.version;
-  if (typeof version !== 'number' || version > FORMAT_VERSION) {
-    throw new Error(`Stored format version is ${version}, expected at most ${FORMAT_VERSION}`);
-  }
+  const message = `Stored format version is ${version}, expected at most ${FORMAT_VERSION}`;
+  if (typeof version !== 'number') throw new Error(message);
+  if (version > FORMAT_VERSION) throw new NewerFormatError(message);
+}
+
+/** Resolves to undefined if nothing is stored. Migrates an older format and rejects a newer one. */
+export async function readStoredState(storage: ShardedStorage): Promise<StoredState | undefined> {
+  const snapshot = await storage.read(checkFormatVersion);
+  if (!snapshot) return undefined;
+  const header = snapshot.header as Partial<StoredState>;
   const { lastImportTripIds, ...records } = snapshot.lists;
   const state = { ...header, records, preferences: { ...header.preferences, lastImportTripIds } };
   return (await createMigrate(MIGRATIONS)(state as StoredState, FORMAT_VERSION)) as StoredState;

@@ -3,8 +3,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LocalDate } from '@/domain/dates';
 import { estimatePresence, isUpcomingPlan, type CalendarInput } from '@/domain/presence';
 import type { Profile } from '@/domain/records/profile';
+import { DEFAULT_USER_SETTINGS } from '@/domain/records/user';
 
-import { createLiveRecordsSelector, selectProfile, selectTrips } from '../records/selectors';
+import {
+  createLiveRecordsSelector,
+  selectProfile,
+  selectTrips,
+  selectUser,
+} from '../records/selectors';
 import { selectToday } from '../todaySlice';
 import { selectOpenTrip } from '../trips/selectors';
 import type { RootState } from '../types';
@@ -45,9 +51,13 @@ export const selectStartedPlans = createSelector([selectPlans, selectToday], (pl
   plans.filter((plan) => !isUpcomingPlan(plan, today)),
 );
 
+export function selectSafetyMarginDays(state: RootState): number {
+  return (selectUser(state) ?? DEFAULT_USER_SETTINGS).safetyMarginDays;
+}
+
 /** Null unless the stored date belongs to the open trip and has not passed. */
 export function selectExpectedReturnDate(state: RootState): LocalDate | null {
-  const { expectedReturn } = selectRequiredProfile(state);
+  const expectedReturn = selectUser(state)?.expectedReturn;
   if (!expectedReturn || expectedReturn.tripId !== selectOpenTrip(state)?.id) return null;
   return expectedReturn.date >= selectToday(state) ? expectedReturn.date : null;
 }

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { CollectionName } from '@/domain/records/collections';
 import { PROFILE_ID } from '@/domain/records/profile';
+import { closeReturnedTrips } from '@/domain/records/tappedReturns';
 
 import type { RootState } from '../types';
 import { findRecord } from './recordList';
@@ -17,19 +18,35 @@ export function createLiveRecordsSelector<Name extends CollectionName>(
   );
 }
 
-/** Returns undefined for an unknown or deleted `id`. */
+export const selectCrossings = createLiveRecordsSelector('crossings');
+
+const selectStoredTrips = createLiveRecordsSelector('trips');
+
+/** Derived and never stored, because the two records of an Undo can be pulled in either order. */
+const selectReturnedTrips = createSelector(
+  [selectStoredTrips, selectCrossings],
+  closeReturnedTrips,
+);
+
+/** A trip that is stored as open but has a return crossing is closed at that crossing's time. */
+export const selectTrips = createSelector(
+  [selectStoredTrips, selectReturnedTrips],
+  (trips, returnedTripById): LiveRecord<'trips'>[] =>
+    returnedTripById.size === 0
+      ? trips
+      : trips.map((trip) => returnedTripById.get(trip.id) ?? trip),
+);
+
+/** Returns undefined for an unknown or deleted `id`, and a trip as `selectTrips` has it. */
 export function selectRecordById<Name extends CollectionName>(
   state: RootState,
   name: Name,
   id: string,
 ): LiveRecord<Name> | undefined {
-  const record = findRecord(state.records[name], id);
+  const returnedTrip = name === 'trips' ? selectReturnedTrips(state).get(id) : undefined;
+  const record = returnedTrip ?? findRecord(state.records[name], id);
   return record?.deleted ? undefined : record;
 }
-
-export const selectTrips = createLiveRecordsSelector('trips');
-
-export const selectCrossings = createLiveRecordsSelector('crossings');
 
 export const selectProfile = (state: RootState) => selectRecordById(state, 'profile', PROFILE_ID);
 

@@ -8,6 +8,9 @@ import { selectCurrentCrossings } from './recordCrossing';
 
 const FIX_TIMEOUT_MS = 15_000;
 
+/** The permission prompt has no timeout, and a later fix would not show where the tap happened. */
+const MAX_FIX_DELAY_MS = 60_000;
+
 /** Resolves to null if location is denied, switched off or slower than `FIX_TIMEOUT_MS`. */
 async function readLocation(location: LocationProvider): Promise<LocationFix | null> {
   try {
@@ -26,7 +29,9 @@ export function attachLocation(
     const fix = await readLocation(services.location);
     const currentCrossings = selectCurrentCrossings(getState(), crossings);
     if (currentCrossings.length === 0) return 'CANCELLED';
-    if (!fix) return 'UNAVAILABLE';
+    const nowMs = services.clock.now().getTime();
+    const isLate = crossings.some(({ tappedAt }) => nowMs - tappedAt > MAX_FIX_DELAY_MS);
+    if (!fix || isLate) return 'UNAVAILABLE';
 
     const locatedCrossings = currentCrossings.map((crossing): Crossing => ({
       ...crossing,

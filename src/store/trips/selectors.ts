@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { CrossingDirection } from '@/domain/records/crossing';
+import { needsPastTrips } from '@/domain/records/pastTrips';
 import { DEFAULT_DESTINATION } from '@/domain/records/trip';
 import { findOverlappingPairs } from '@/domain/trips/overlap';
 import { sortTrips } from '@/domain/trips/tripOrder';
 
-import { selectCrossings, selectProfile, selectTrips } from '../records/selectors';
+import { selectProfile, selectTrips, selectUser } from '../records/selectors';
 import type { RootState } from '../types';
 
 const RECENT_DESTINATION_COUNT = 4;
@@ -28,14 +29,10 @@ export const selectOverlappingPairs = createSelector([selectSortedTrips], (trips
   findOverlappingPairs(trips),
 );
 
-/** True until the user enters a whole past trip or confirms that there is none. */
 export const selectNeedsPastTrips = createSelector(
-  [selectProfile, selectTrips, selectCrossings],
-  (profile, trips, crossings) => {
-    if (profile?.hasConfirmedNoPastTrips) return false;
-    const tappedTripIds = new Set(crossings.map(({ tripId }) => tripId));
-    return trips.every((trip) => trip.returnAt === null || tappedTripIds.has(trip.id));
-  },
+  [selectProfile, selectUser, selectTrips],
+  (profile, user, trips) =>
+    profile !== undefined && needsPastTrips(profile, user?.historyConfirmedFrom ?? null, trips),
 );
 
 /** The latest distinct destinations, always including the default one. */
