@@ -41,6 +41,10 @@ async function openReminder(page: Page) {
 export const scenarios: Scenario[] = [
   { name: 'import-start', steps: openImport },
   { name: 'import-not-text', steps: (page) => pasteText(page, '%PDF-1.7') },
+  {
+    name: 'import-personal-log',
+    steps: (page) => pasteText(page, 'Departure: 2025-01-05\nReturn: 2025-01-20'),
+  },
   { name: 'import-date-order', steps: (page) => pasteText(page, '03/04/2025,05/04/2025') },
   { name: 'import-review-i94', steps: (page) => pasteText(page, I94_HISTORY) },
   {
@@ -70,6 +74,13 @@ export const scenarios: Scenario[] = [
     name: 'import-unresolved',
     async steps(page) {
       await pasteText(page, I94_HISTORY);
+      await pressButton(page, 'Import 2 trips');
+    },
+  },
+  {
+    name: 'import-too-early',
+    async steps(page) {
+      await pasteText(page, `${SPREADSHEET}\n2013-03-01,2013-06-01`);
       await pressButton(page, 'Import 2 trips');
     },
   },

@@ -21,32 +21,50 @@ const MONTH_PATTERNS = MONTH_SOURCES.map((source) => new RegExp(`^(?:${source})$
 
 const MONTH = `(?:${MONTH_SOURCES.join('|')})`;
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th|er)?`;
-const YEAR = String.raw`(?:\d{4}|\d{2})`;
-const GAP = String.raw`[\s,./-]{1,3}`;
+const WORD_SEPARATOR = String.raw`[\s,./-]{1,3}`;
 const SEPARATOR = '[-/.‐‑–]';
 const WEEKDAY = String.raw`(?:mon|tue|wed|thu|fri|sat|sun|lun|mar|mer|jeu|ven|sam|dim)[a-z]{0,6}`;
 
 /** Keeps the list item "1 Feb 27, 2024" from being read as February 1, 2027. */
 const NO_YEAR_FOLLOWS = String.raw`(?!,?\s\d{4}(?!\d|${SEPARATOR}\d))`;
 
+/**
+ * A two-digit year needs the same separator twice, or a comma before it. Otherwise it can be the
+ * last day of a range: "March 1-15", "5 Dec-20 Jan", "3/1-15".
+ */
+const SHORT_YEAR_DATE_SOURCE = [
+  ...['[-‐‑–]', '/', '[.]'].map((separator) => String.raw`\d{1,2}${separator}\d{1,2}${separator}`),
+  ...['-', '/', String.raw`\s`, ''].map(
+    (separator) => `${DAY}${separator}${MONTH}[.]?${separator}`,
+  ),
+  ...['-', '/'].map((separator) => `${MONTH}[.]?${separator}${DAY}${separator}`),
+  String.raw`${MONTH}\.?\s${DAY},\s`,
+].join('|');
+
 const DATE_SOURCE = [
   String.raw`\d{4}${SEPARATOR}\d{1,2}${SEPARATOR}\d{1,2}`,
-  String.raw`\d{1,2}${SEPARATOR}\d{1,2}${SEPARATOR}${YEAR}`,
+  String.raw`\d{1,2}${SEPARATOR}\d{1,2}${SEPARATOR}\d{4}`,
   String.raw`(?:19|20)\d{2}[01]\d[0-3]\d`,
-  String.raw`${DAY}(?:${GAP})?${MONTH}(?:${GAP})?\d{4}`,
-  String.raw`${DAY}[\s/-]?${MONTH}\.?[\s/-]?\d{2}${NO_YEAR_FOLLOWS}`,
-  `${MONTH}${GAP}${DAY}${GAP}${YEAR}`,
+  String.raw`${DAY}(?:${WORD_SEPARATOR})?${MONTH}(?:${WORD_SEPARATOR})?\d{4}`,
+  String.raw`${MONTH}${WORD_SEPARATOR}${DAY}${WORD_SEPARATOR}\d{4}`,
+  String.raw`(?:${SHORT_YEAR_DATE_SOURCE})\d{2}${NO_YEAR_FOLLOWS}(?!\s${MONTH}(?!\w|\.?[\s/-]\d))`,
   String.raw`\d{4}[\s/-]${MONTH}\.?[\s/-]${DAY}`,
 ].join('|');
 
 /** Group 1 is the date and group 2 the time. */
 const DATE_TIME_SOURCE =
-  String.raw`(?:${WEEKDAY}${GAP})?(${DATE_SOURCE})(?!:?\d)` +
+  String.raw`(?:${WEEKDAY}${WORD_SEPARATOR})?(${DATE_SOURCE})(?!:?\d)` +
   String.raw`(?:(?:T|,?\s{1,2}(?:at |à )?)(${TIME_SOURCE}))?`;
 
 // A leading apostrophe is how a spreadsheet marks a cell as text.
 const DATE_CELL_PATTERN = new RegExp(`^'?${DATE_TIME_SOURCE}$`, 'i');
 const DATE_SEARCH_PATTERN = new RegExp(String.raw`\b${DATE_TIME_SOURCE}`, 'gi');
+
+/** A month name, two numbers such as `5/12`, `12/2022` or `1-15`, or a spreadsheet serial number. */
+const PARTIAL_DATE_PATTERN = new RegExp(
+  String.raw`(?:\b|\d)${MONTH}(?![a-zé])|\b\d{1,2}${SEPARATOR}(?:\d{4}|\d{1,2})\b|\b\d{4}${SEPARATOR}(?:0\d|1[0-2])\b|\b[34]\d{4}\b`,
+  'gi',
+);
 
 /** Two-digit years from this one on are in the 1900s. */
 const CENTURY_PIVOT = '70';
@@ -65,8 +83,9 @@ function readMonthNameDate(dateText: string, monthName: string): LocalDate | nul
 
 function toWrittenDate([, text = '', timeText]: RegExpMatchArray): WrittenDate {
   const parsedTime = timeText === undefined ? null : parseTime(timeText);
+  const stampTime = parsedTime?.replace(/[+-]00:00$/, 'Z') ?? null;
   // Spreadsheets append midnight to a date that has no time.
-  const time = parsedTime?.startsWith('00:00:00') ? null : parsedTime;
+  const time = stampTime?.startsWith('00:00:00') && !stampTime.endsWith('Z') ? null : stampTime;
   const createFixedDate = (date: LocalDate | null): WrittenDate => {
     return { text, time, hasShortYear: false, dayFirst: date, monthFirst: date, yearFirst: date };
   };
@@ -104,6 +123,11 @@ export function parseDateCell(cell: string): WrittenDate | undefined {
 /** Returns the text of each date in `line`, with its weekday and time. */
 export function findDateTexts(line: string): string[] {
   return line.match(DATE_SEARCH_PATTERN) ?? [];
+}
+
+/** Counts the parts of `line` that look like a date but do not give its day, month and year. */
+export function countPartialDates(line: string): number {
+  return replaceDates(line, ' ').match(PARTIAL_DATE_PATTERN)?.length ?? 0;
 }
 
 export function replaceDates(line: string, replacement: string): string {

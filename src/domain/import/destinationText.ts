@@ -37,7 +37,7 @@ const STATE_KEYS = new Set(
   US_STATES.split(/,\s*/).flatMap((state) => [state.slice(0, 2), state.slice(3)].map(toLookupKey)),
 );
 
-function findPlace(text: string, isCountryColumn: boolean): string | null {
+function findDestinationCode(text: string, isCountryColumn: boolean): string | null {
   countryIndex ??= createCountryIndex();
   const key = toLookupKey(text);
   const countryCode = countryIndex.get(key);
@@ -51,11 +51,11 @@ function findPlace(text: string, isCountryColumn: boolean): string | null {
  * A text that can be either, such as "Georgia" or "IN", is a country only if `isCountryColumn`.
  */
 export function parseDestination(text: string, isCountryColumn: boolean): string | null {
-  const wholeMatch = findPlace(text, isCountryColumn);
+  const wholeMatch = findDestinationCode(text, isCountryColumn);
   const [city = '', region, ...otherParts] = text.split(',');
   if (wholeMatch !== null || region === undefined || otherParts.length > 0) return wholeMatch;
 
-  const code = findPlace(region, false);
+  const code = findDestinationCode(region, false);
   // "France, Italy" names two destinations.
-  return (findPlace(city, false) ?? code) === code ? code : null;
+  return (findDestinationCode(city, false) ?? code) === code ? code : null;
 }

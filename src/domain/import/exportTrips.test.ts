@@ -49,7 +49,13 @@ const noteArbitrary = fc
   )
   .map((parts) => parts.join('').trim());
 
-const timeArbitrary = fc.constantFrom(null, '00:00:00-05:00', '12:00:00+05:30', '23:59:07-03:30');
+const timeArbitrary = fc.constantFrom(
+  null,
+  '00:00:00-05:00',
+  '02:00:00+00:00',
+  '12:00:00+05:30',
+  '23:59:07-03:30',
+);
 
 const tripsArbitrary = fc
   .array(

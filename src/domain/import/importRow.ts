@@ -36,6 +36,7 @@ export function checkRowDates(row: ImportRow): RowProblem | undefined {
   if (row.kind === 'duplicateRow') return { code: 'duplicateRow' };
   if (row.kind !== undefined) return { code: 'unreadableRow' };
   if (row.unknownDate !== undefined) return { code: 'unknownDate', value: row.unknownDate };
+  if (row.utcDate !== undefined) return { code: 'utcDate', value: row.utcDate };
   if (row.departureDate === null) return { code: 'missingDeparture' };
   if (row.returnDate === null && !row.isOpen) return { code: 'missingReturn' };
   return isReversed(row) ? { code: 'returnBeforeDeparture' } : undefined;

@@ -73,25 +73,66 @@ describe('an I-94 history', () => {
   });
 
   test('keeps two round trips on one date', () => {
-    expect(getDates('2024-06-08 Departure\n2024-06-08 Arrival\n'.repeat(2))).toHaveLength(2);
+    expect(getDates('2024-06-08 Departure 427\n2024-06-08 Arrival PBB\n'.repeat(2))).toHaveLength(
+      2,
+    );
   });
 
-  test.each(['11 2024-02-01 Arival TOR', '11 2024-02 Arrival TOR'])(
-    'reports the damaged row "%s"',
+  test.each(['11 2024-02-01 Arival TOR', '11 2024-02 Arrival TOR', 'TOR 11 2024-02-01'])(
+    'reports the malformed row "%s"',
     (line) => {
       expect(getCodes(text + line)).toEqual(['unreadableRow']);
     },
   );
 
-  test('copied column by column is refused', () => {
-    expect(getCodes('2024-03-02\n2024-02-27\nDeparture\nArrival')).toEqual(['scrambledI94']);
+  describe.each(Object.entries({ tabs: '\t', 'line breaks': '\n' }))(
+    'with %s and two arrivals on one date',
+    (_, separator) => {
+      const createText = (location) =>
+        `1 2023-03-20 Departure DET\n2 2023-03-01 Arrival 840\n3 2023-03-01 Arrival ${location}`.replaceAll(
+          ' ',
+          separator,
+        );
+
+      test('at one location has a duplicate', () => {
+        expect(getCodes(createText('840'))).toEqual(['duplicateRow']);
+      });
+
+      test('at two locations has a trip without a return', () => {
+        expect(getCodes(createText('BUF'))).toEqual(['missingReturn']);
+      });
+    },
+  );
+
+  test('with its header needs no locations', () => {
+    expect(getDates('Row Date Type\n1 2023-03-20 Departure\n2 2023-03-01 Arrival')).toEqual([
+      { departureDate: '2023-03-01', returnDate: '2023-03-20' },
+    ]);
   });
+
+  test('copied column by column is refused', () => {
+    expect(getCodes('2024-03-02\n2024-02-27\nDeparture\nArrival')).toEqual(['misalignedI94']);
+  });
+});
+
+test.each([
+  '2023-01-05 Departure from Canada\n2023-01-20 Arrival in Canada',
+  'Departure: 2023-01-05\nReturn: 2023-01-20\nDeparture: 2023-03-05\nReturn: 2023-03-20',
+  'Date,Type\n2023-01-05,Departure\n2023-01-20,Arrival',
+  '2023-01-05 Departure DEL\n2023-01-20 Return DEL',
+  '2023-01-05 Departure DEL\n2023-01-20 Arrival YYZ\n2023-03-05 Departure MEX',
+  '2023-01-05 Départ du Canada\n2023-01-20 Arrivée au Canada',
+  'Trips missing from my I-94\n2023-01-05 Departure from Canada\n2023-01-20 Arrival in Canada',
+])('the personal log %j is not read as an I-94 history', (text) => {
+  expect(parseTravelHistory(text)).toMatchObject({ rows: [], problems: [{ code: 'crossingLog' }] });
 });
 
 describe('input that is refused', () => {
   test.each([
     ['tooLarge', () => 'x'.repeat(MAX_BYTE_COUNT + 1)],
     ['tooManyRows', () => '2024-01-01,2024-01-01\n'.repeat(MAX_ROW_COUNT + 2)],
+    ['lineTooLong', () => '2024-01-01,'.repeat(450_000)],
+    ['lineTooLong', () => `${'2024-01-01,'.repeat(4500)}\n`.repeat(100)],
     ['notText', () => 'PK\u0003\u0004\u0014\u0000'],
     ['notText', () => '%PDF-1.7'],
     ['noDates', () => ''],

@@ -4,7 +4,7 @@ import { inferDateOrder } from './dateOrder';
 import { findDateTexts } from './dateText';
 import { isTripTableHeader } from './headerRoles';
 import { checkRowDates, checkRowDetails, isReversed } from './importRow';
-import { checkContent, MAX_ROW_COUNT } from './inputLimits';
+import { checkContent, checkLines, MAX_ROW_COUNT } from './inputLimits';
 import { readI94 } from './readI94';
 import { readTable } from './readTable';
 import { scanI94 } from './scanI94';
@@ -42,10 +42,8 @@ function isI94(sampleLines: string[]): boolean {
 function readSource(rawText: string): HistorySource | FileProblem {
   const text = rawText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const lines = text.split('\n', MAX_ROW_COUNT + 3);
-  // The limit excludes a header and the empty string after a final line break.
-  if (lines.length - Number(lines.at(-1) === '') > MAX_ROW_COUNT + 1) {
-    return { code: 'tooManyRows' };
-  }
+  const limitProblem = checkLines(lines);
+  if (limitProblem) return limitProblem;
 
   const sampleLines = lines.filter((line) => /[^\s,;]/.test(line)).slice(0, SAMPLE_ROW_COUNT);
   if (isI94(sampleLines)) return readI94(lines);
@@ -84,6 +82,8 @@ export function parseTravelHistory(
   if (typeof dateOrder !== 'string') return createRefusal(dateOrder);
   const rows = sortRows(source.createRows(dateOrder));
   if (hasReversedColumns(rows)) return createRefusal({ code: 'reversedColumns' });
+  const layoutProblem = source.checkLayout?.(dateOrder);
+  if (layoutProblem) return createRefusal(layoutProblem);
 
   const history: TravelHistory = { trips: [], problems: [], rows, format: source.format };
   for (const row of rows) {

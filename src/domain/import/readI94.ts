@@ -1,4 +1,5 @@
 import type { LocalDate } from '../dates';
+import { hasI94Evidence } from './i94Evidence';
 import { createEmptyRow } from './importRow';
 import { MAX_ROW_COUNT } from './inputLimits';
 import { scanI94, type I94Record } from './scanI94';
@@ -38,6 +39,14 @@ function createRecordRow(record: I94Record, date: LocalDate | null): ImportRow {
   return row;
 }
 
+function isSameCrossing(first: DatedRecord, second: DatedRecord): boolean {
+  return (
+    first.date === second.date &&
+    first.record.isArrival === second.record.isArrival &&
+    first.record.location === second.record.location
+  );
+}
+
 /** Pairs each arrival with the departure that directly follows it. */
 function pairRecords(records: I94Record[], dateOrder: DateOrder): ImportRow[] {
   const rows: ImportRow[] = [];
@@ -46,7 +55,7 @@ function pairRecords(records: I94Record[], dateOrder: DateOrder): ImportRow[] {
   for (const record of records) {
     const date = record.date[dateOrder];
     // The same numbered row appears twice if a page was pasted twice.
-    const key = `${record.listNumber} ${date} ${record.isArrival}`;
+    const key = `${record.listNumber} ${date} ${record.isArrival} ${record.location}`;
     if (date === null) rows.push(createRecordRow(record, null));
     else if (!numberedKeys.has(key)) datedRecords.push({ record, date });
     else rows.push({ ...createRecordRow(record, date), kind: 'duplicateRow' });
@@ -57,7 +66,7 @@ function pairRecords(records: I94Record[], dateOrder: DateOrder): ImportRow[] {
   let unpairedArrival: ImportRow | undefined;
   for (const current of sortRecords(datedRecords)) {
     const { record, date } = current;
-    if (previous?.date === date && previous.record.isArrival === record.isArrival) {
+    if (previous && isSameCrossing(previous, current)) {
       rows.push({ ...createRecordRow(record, date), kind: 'duplicateRow' });
     } else if (unpairedArrival && !record.isArrival) {
       unpairedArrival.returnDate = date;
@@ -79,7 +88,8 @@ export function readI94(lines: string[]): HistorySource | FileProblem {
   if (records.length > MAX_ROW_COUNT) return { code: 'tooManyRows' };
   // A PDF copied column by column has all the dates, then all the types.
   const unreadableCount = otherRows.filter(({ kind }) => kind === 'unreadableRow').length;
-  if (unreadableCount > records.length) return { code: 'scrambledI94' };
+  if (unreadableCount > records.length) return { code: 'misalignedI94' };
+  if (!hasI94Evidence(lines, records, otherRows)) return { code: 'crossingLog' };
   return {
     format: 'I94',
     dates: records.map(({ date }) => date),

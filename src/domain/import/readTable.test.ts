@@ -10,6 +10,9 @@ test.each([
   '2/27/2024,3/2/2024',
   '27.02.24;02.03.24',
   '27-Feb-24\t2-Mar-24',
+  '27 Feb 24,2 Mar 24',
+  'Feb-27-24,Mar-2-24',
+  'Feb 27, 24 to Mar 2, 24',
   '20240227|20240302',
   'Feb 27, 2024,Mar 2, 2024',
   '"Tuesday, February 27th, 2024","Saturday, March 2nd, 2024"',
@@ -43,9 +46,38 @@ test.each([
   ['reversedColumns', 'Arrival,Departure\n2024-02-27,2024-03-02\n2024-04-01,2024-04-05'],
   ['mixedDateOrder', '27/02/2024,02/03/2024\n04/15/2024,04/19/2024'],
   ['ambiguousDateOrder', '24-02-27,24-03-02'],
+  ['noDates', 'Departure,Return\nMarch 1-15,April 3-20'],
+  ['noDates', 'March 1 - 15, 2023 India\nApril 3–20, 2023 Mexico'],
+  ['noDates', '5 Dec-20 Jan India\n3/1-15 Mexico'],
+  ['unknownDate', `${DATES}\n2024-04-01,April 3-20`],
   ['noDates', 'Feb 27 10:00 to Mar 2 14:00'],
 ])('reports %s for %j', (code, text) => {
   expect(getCodes(text)).toEqual([code]);
+});
+
+describe('a row above the data', () => {
+  test.each([
+    'Dec 2022 to Jan 2023,India',
+    '44930,44960,India',
+    'India 5 Dec to 20 Jan',
+    'Detroit March 1-15',
+    '12/2022,01/2023,Detroit',
+    'Christmas 2022,India',
+    'flew out in March,back in May,India',
+  ])('%j needs a decision', (line) => {
+    expect(parseTravelHistory(`${line}\n${DATES},Mexico`)).toMatchObject({
+      trips: [TRIP],
+      problems: [{ code: 'unreadableRow', row: { rowNumber: 1 } }],
+    });
+  });
+
+  test.each(['Trips 2019–2024', 'US trips', 'Exported on 2025-01-10', 'Went,Came,Country'])(
+    '%j is a heading',
+    (line) => {
+      const history = parseTravelHistory(`${line}\n${DATES},Mexico`);
+      expect(history).toMatchObject({ trips: [TRIP], problems: [] });
+    },
+  );
 });
 
 test('applies the chosen date order', () => {

@@ -1,11 +1,13 @@
-import { findDateTexts, isDateCell, parseDateCell } from './dateText';
+import { isDateCell, parseDateCell } from './dateText';
 import { parseDestination } from './destinationText';
 import { unescapeFormula } from './formulaEscape';
 import { createEmptyRow } from './importRow';
 import { parseReason } from './reasonText';
+import { checkRowMeaning } from './rowMeaning';
 import { countDateCells, type TableRow } from './splitTable';
-import { findColumns, findHeaderIndex, type TableColumns } from './tableColumns';
-import { parseTime } from './timeText';
+import { findColumns, findHeaderIndex, findUnusedIndexes, type TableColumns } from './tableColumns';
+import { isTitleRow } from './titleRow';
+import { readTripTimes } from './tripTimes';
 import type { DateOrder, FileProblem, HistorySource, ImportRow, WrittenDate } from './types';
 
 /** A row whose dates still depend on the date order. */
@@ -13,11 +15,17 @@ interface TableEntry {
   row: ImportRow;
   departure?: WrittenDate;
   return?: WrittenDate;
+  /** The row's dates under other headers, which could be the real departure or return. */
+  unusedDates?: { header: string; date: WrittenDate }[];
 }
 
 interface TableLayout {
   header: string[];
   columns: TableColumns;
+  /** The columns with a header that can hold a crossing and are not read. */
+  unusedIndexes: number[];
+  hasUtcDeparture: boolean;
+  hasUtcReturn: boolean;
   getDestination: (text: string) => ImportRow['destination'];
   getReason: (text: string) => ImportRow['reason'];
 }
@@ -46,8 +54,21 @@ function readEntry(tableRow: TableRow, layout: TableLayout): TableEntry {
   }
 
   const row = createEmptyRow(rowNumber, sourceText);
-  row.departureTime = parseTime(getCell(columns.departureTime)) ?? departure?.time ?? null;
-  row.returnTime = parseTime(getCell(columns.returnTime)) ?? returnDate?.time ?? null;
+  Object.assign(
+    row,
+    readTripTimes(
+      {
+        date: departure,
+        timeText: getCell(columns.departureTime),
+        hasUtcHeader: layout.hasUtcDeparture,
+      },
+      {
+        date: returnDate,
+        timeText: getCell(columns.returnTime),
+        hasUtcHeader: layout.hasUtcReturn,
+      },
+    ),
+  );
   row.note = unescapeFormula(getCell(columns.note));
   if (!departure || !returnDate) {
     row.unknownDate = getCell(departure ? columns.return : columns.departure) || undefined;
@@ -63,23 +84,43 @@ function readEntry(tableRow: TableRow, layout: TableLayout): TableEntry {
     row.reason = getReason(reasonText);
     if (row.reason === null) row.unknownReason = reasonText;
   }
-  return { row, departure, return: returnDate };
+  const unusedDates = layout.unusedIndexes.flatMap((index) => {
+    const date = parseDateCell(getCell(index));
+    return date ? { header: header[index] ?? '', date } : [];
+  });
+  return { row, departure, return: returnDate, unusedDates };
 }
 
-function createRow({ row, ...ends }: TableEntry, dateOrder: DateOrder): ImportRow {
-  const invalidDate = [ends.departure, ends.return].find((date) => date?.[dateOrder] === null);
+function createRow(entry: TableEntry, dateOrder: DateOrder): ImportRow {
+  const { row } = entry;
+  const invalidDate = [entry.departure, entry.return].find((date) => date?.[dateOrder] === null);
   return {
     ...row,
-    departureDate: ends.departure?.[dateOrder] ?? null,
-    returnDate: ends.return?.[dateOrder] ?? null,
+    departureDate: entry.departure?.[dateOrder] ?? null,
+    returnDate: entry.return?.[dateOrder] ?? null,
     unknownDate: row.unknownDate ?? invalidDate?.text,
   };
 }
 
-/** A row with two dates above the header can be a trip or a report period, so the user decides. */
-function readTitleEntry({ rowNumber, sourceText }: TableRow): TableEntry {
-  const kind = findDateTexts(sourceText).length >= 2 ? 'unreadableRow' : 'heading';
-  return { row: createEmptyRow(rowNumber, sourceText, kind) };
+/** A date within the trip, such as a stopover, can't change its length. */
+function checkUnusedDates(entries: TableEntry[], dateOrder: DateOrder): FileProblem | undefined {
+  for (const entry of entries) {
+    const departureDate = entry.departure?.[dateOrder];
+    const returnDate = entry.return?.[dateOrder];
+    if (!departureDate || !returnDate || returnDate < departureDate) continue;
+    for (const { header, date } of entry.unusedDates ?? []) {
+      const value = date[dateOrder];
+      if (value === null || value < departureDate || value > returnDate) {
+        return { code: 'unusedDateColumn', header, rowNumber: entry.row.rowNumber };
+      }
+    }
+  }
+  return undefined;
+}
+
+function readTitleEntry(tableRow: TableRow): TableEntry {
+  const kind = isTitleRow(tableRow) ? 'heading' : 'unreadableRow';
+  return { row: createEmptyRow(tableRow.rowNumber, tableRow.sourceText, kind) };
 }
 
 /** Reads a table that has one trip in each row. */
@@ -98,9 +139,17 @@ export function readTable(rows: TableRow[]): HistorySource | FileProblem {
   const columns = findColumns(headerCells, dataRows);
   if ('code' in columns) return columns;
 
+  const meaningProblem = checkRowMeaning({ titleRows, header: headerCells, columns, dataRows });
+  if (meaningProblem) return meaningProblem;
+
+  const hasUtcHeader = (...indexes: (number | undefined)[]) =>
+    indexes.some((index) => /utc|gmt/i.test(headerCells[index ?? -1] ?? ''));
   const layout: TableLayout = {
     header: headerCells,
     columns,
+    unusedIndexes: findUnusedIndexes(headerCells, columns),
+    hasUtcDeparture: hasUtcHeader(columns.departure, columns.departureTime),
+    hasUtcReturn: hasUtcHeader(columns.return, columns.returnTime),
     // A history repeats a few destinations and reasons thousands of times.
     getDestination: memoize((text) => parseDestination(text, columns.country !== undefined)),
     getReason: memoize(parseReason),
@@ -113,5 +162,6 @@ export function readTable(rows: TableRow[]): HistorySource | FileProblem {
     format: 'TABLE',
     dates: entries.flatMap((entry) => [entry.departure, entry.return]).filter((date) => !!date),
     createRows: (dateOrder) => entries.map((entry) => createRow(entry, dateOrder)),
+    checkLayout: (dateOrder) => checkUnusedDates(entries, dateOrder),
   };
 }

@@ -1,3 +1,4 @@
+import { normalizeForSearch } from '../text';
 import { findDateTexts, parseDateCell, replaceDates } from './dateText';
 import { createEmptyRow } from './importRow';
 import type { ImportRow, WrittenDate } from './types';
@@ -5,7 +6,7 @@ import type { ImportRow, WrittenDate } from './types';
 const TYPE_PATTERN = /\b(?:arrival|departure|arriv[eé]e|d[eé]part)\b/gi;
 
 /** Stands for a date in a line, so that its digits are not read as a row number. */
-const DATE_MARK = '\0';
+const DATE_PLACEHOLDER = '\0';
 
 export interface I94Record {
   /** The number in the "Row" column, if it was copied. */
@@ -15,6 +16,8 @@ export interface I94Record {
   date: WrittenDate;
   /** An arrival in the US, which is a departure from Canada. */
   isArrival: boolean;
+  /** The normalized text after the type. Empty if there is none. */
+  location: string;
 }
 
 interface Line {
@@ -30,16 +33,24 @@ function readLine(rawText: string, index: number): Line {
   return { lineNumber: index + 1, text, dates, types: text.match(TYPE_PATTERN) ?? [] };
 }
 
-/** Joins a date line with the type line after it, and with the row number line before it. */
+/** Joins a date line with the row number line before it and the type and location lines after it. */
 function joinCellLines(lines: Line[]): Line[] {
   const joinedLines: Line[] = [];
   for (const line of lines) {
     const previous = joinedLines.at(-1);
     const isTypeLine = line.dates.length === 0 && line.text.search(TYPE_PATTERN) === 0;
     const followsDate =
-      previous?.types.length === 0 && previous.text.endsWith(previous.dates[0]?.text ?? DATE_MARK);
-    const startsWithDate = line.text.startsWith(line.dates[0]?.text ?? DATE_MARK);
-    if (previous && followsDate && isTypeLine) {
+      previous?.types.length === 0 &&
+      previous.text.endsWith(previous.dates[0]?.text ?? DATE_PLACEHOLDER);
+    const startsWithDate = line.text.startsWith(line.dates[0]?.text ?? DATE_PLACEHOLDER);
+    const followsType =
+      previous?.dates.length === 1 && previous.text.endsWith(previous.types[0] ?? DATE_PLACEHOLDER);
+    // A numeric port code has three digits. Any other number is that of the next row.
+    const isLocationLine =
+      line.dates.length + line.types.length === 0 && /^(?:\D|\d{3}$)/.test(line.text);
+    if (previous && followsType && isLocationLine) {
+      previous.text += ` ${line.text}`;
+    } else if (previous && followsDate && isTypeLine) {
       previous.text += ` ${line.text}`;
       previous.types = line.types;
     } else if (previous && startsWithDate && /^\d+$/.test(previous.text)) {
@@ -51,10 +62,18 @@ function joinCellLines(lines: Line[]): Line[] {
   return joinedLines;
 }
 
+/** `segment` follows a date. In a line of several records it ends with the next row number. */
+function readLocation(segment: string, hasNextRecord: boolean): string {
+  const location = normalizeForSearch(segment.split(TYPE_PATTERN).at(-1) ?? '')
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim();
+  return hasNextRecord ? location.replace(/ \d+$/, '') : location;
+}
+
 /** Returns no record unless each date of `line` has a type. A PDF copy can be one long line. */
 function readRecords({ lineNumber, text, dates, types }: Line): I94Record[] {
   if (dates.length === 0 || dates.length !== types.length) return [];
-  const segments = replaceDates(text, DATE_MARK).split(DATE_MARK);
+  const segments = replaceDates(text, DATE_PLACEHOLDER).split(DATE_PLACEHOLDER);
   const isOneRecord = dates.length === 1;
   const isTypeAfterEachDate = () =>
     segments.slice(1).every((segment) => segment.search(TYPE_PATTERN) >= 0);
@@ -69,6 +88,7 @@ function readRecords({ lineNumber, text, dates, types }: Line): I94Record[] {
       sourceText: isOneRecord ? text : `${date.text} ${type}`,
       date,
       isArrival: /^a/i.test(type),
+      location: readLocation(segments[index + 1] ?? '', index < dates.length - 1),
     };
   });
 }
@@ -77,11 +97,11 @@ function readRecords({ lineNumber, text, dates, types }: Line): I94Record[] {
 function classifyOtherLine({ text, dates, types }: Line): ImportRow['kind'] {
   const [date] = dates;
   if (!date) {
-    const isDamagedRecord = types.length === 1 && (/^\d/.test(text) || text === types[0]);
-    return isDamagedRecord ? 'unreadableRow' : undefined;
+    const isMalformedRecord = types.length === 1 && (/^\d/.test(text) || text === types[0]);
+    return isMalformedRecord ? 'unreadableRow' : undefined;
   }
   // A print header has a time, and a date of birth has a label before it.
-  const isLabelled = /[a-z]/i.test(text.slice(0, text.indexOf(date.text)));
+  const isLabelled = /[a-z]\W*$/i.test(text.slice(0, text.indexOf(date.text)));
   const isHeading = dates.length === 1 && types.length === 0 && (date.time !== null || isLabelled);
   return isHeading ? 'heading' : 'unreadableRow';
 }

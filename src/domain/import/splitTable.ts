@@ -41,10 +41,10 @@ function splitDelimitedText(text: string, delimiter: string): TableRow[] | FileP
   const errorIndexes = new Set(errors.map(({ row }) => row));
   const containsTripRow = (cell: string) =>
     cell.split('\n').some((line) => countDateCells(line.split(delimiter)) >= 2);
-  const brokenIndex = data.findIndex((cells, index) =>
+  const malformedIndex = data.findIndex((cells, index) =>
     cells.some((cell) => cell.includes('\n') && (errorIndexes.has(index) || containsTripRow(cell))),
   );
-  if (brokenIndex >= 0) return { code: 'unclosedQuote', rowNumber: brokenIndex + 1 };
+  if (malformedIndex >= 0) return { code: 'unclosedQuote', rowNumber: malformedIndex + 1 };
 
   return data.map((rawCells, index) => {
     const cells = rawCells.map((cell) => cell.trim());

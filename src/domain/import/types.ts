@@ -24,6 +24,8 @@ export interface ImportRow {
   unknownDate?: string;
   unknownDestination?: string;
   unknownReason?: string;
+  /** A date with a UTC time that can be on the previous date in Canada. */
+  utcDate?: string;
   /** The user confirmed that the trip has no return yet. */
   isOpen?: boolean;
   isSkipped?: boolean;
@@ -34,13 +36,14 @@ export interface RowProblem {
     | 'duplicateRow'
     | 'unreadableRow'
     | 'unknownDate'
+    | 'utcDate'
     | 'missingDeparture'
     | 'missingReturn'
     | 'returnBeforeDeparture'
     | 'unknownDestination'
     | 'unknownReason'
     | 'noteTooLong';
-  /** The text of the cell, for the `unknown` codes. */
+  /** The text of the cell, for `utcDate` and the `unknown` codes. */
   value?: string;
 }
 
@@ -62,14 +65,21 @@ export interface FileProblem {
   code:
     | 'tooLarge'
     | 'tooManyRows'
+    | 'lineTooLong'
     | 'notText'
     | 'noDates'
     | 'unclearColumns'
     | 'reversedColumns'
+    | 'unusedDateColumn'
+    | 'travelLegs'
+    | 'staysInCanada'
+    | 'crossingLog'
     | 'unclosedQuote'
-    | 'scrambledI94';
-  /** The row that `unclosedQuote` starts on. */
+    | 'misalignedI94';
+  /** The first row with `lineTooLong`, `unclosedQuote` or `unusedDateColumn`. */
   rowNumber?: number;
+  /** The header of the `unusedDateColumn`. */
+  header?: string;
 }
 
 /** A date as written, with its value in each order: null where that is not a real date. */
@@ -77,6 +87,7 @@ export interface WrittenDate extends Record<DateOrder, LocalDate | null> {
   text: string;
   /** True if all three parts have at most two digits, so that the year could come first. */
   hasShortYear: boolean;
+  /** As `parseTime` returns it. Any zero offset is `Z`. */
   time: string | null;
 }
 
@@ -85,4 +96,6 @@ export interface HistorySource {
   format: 'I94' | 'TABLE';
   dates: WrittenDate[];
   createRows(dateOrder: DateOrder): ImportRow[];
+  /** Returns a problem of the layout that shows only once the dates have values. */
+  checkLayout?(dateOrder: DateOrder): FileProblem | undefined;
 }

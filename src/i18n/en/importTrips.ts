@@ -40,7 +40,17 @@ export const importTrips = {
       'The returns are before the departures. Put “Departure date” above the day you left Canada and “Return date” above the day you came back.',
     unclosedQuote:
       'Row {{rowNumber, number}} has a quotation mark (") that isn’t closed. Remove it and try again.',
-    scrambledI94:
+    lineTooLong:
+      'Row {{rowNumber, number}} is too long to be one trip. Put each trip on its own row and keep only the trip columns.',
+    unusedDateColumn:
+      'In row {{rowNumber, number}}, the date under “{{header}}” is outside the trip. Keep two date columns: “Departure date” for the day you left Canada and “Return date” for the day you came back.',
+    travelLegs:
+      'This looks like a list of flights or other one-way legs. Put each whole trip on one row, with “Departure date” above the day you left Canada and “Return date” above the day you came back.',
+    staysInCanada:
+      'This seems to list time spent in Canada. List only your trips outside Canada, under the headings “Departure date” and “Return date”.',
+    crossingLog:
+      'This has one crossing on each row, and it isn’t clear that it’s a US I-94 history. If it is, copy the whole table with its headings. If it’s your own log, put each trip on one row: the day you left Canada, then the day you came back.',
+    misalignedI94:
       'The dates in this I-94 history aren’t beside their Arrival or Departure. Copy the table from the website instead of a PDF.',
   },
   dateOrder: {
@@ -68,6 +78,8 @@ export const importTrips = {
     confirmMessage_one: '{{count, number}} trip will be deleted, with any changes you made to it.',
     confirmMessage_other:
       '{{count, number}} trips will be deleted, with any changes you made to them.',
+    keptMessage_one: '{{count, number}} trip stays, because you recorded a crossing on it.',
+    keptMessage_other: '{{count, number}} trips stay, because you recorded a crossing on them.',
     undone: 'Import undone',
   },
 };
@@ -113,6 +125,7 @@ export const importReview = {
     duplicateRow: 'This repeats another row.',
     unreadableRow: 'This couldn’t be read as one trip.',
     unknownDate: '“{{value}}” couldn’t be read as a date.',
+    utcDate: '“{{value}}” is in UTC. In Canada it may have been the day before.',
     missingDeparture: 'This return has no departure.',
     missingReturn: 'This departure has no return.',
     returnBeforeDeparture: 'The return is before the departure.',
@@ -131,6 +144,10 @@ export const importReview = {
   unresolvedTitle_other: 'Leave out {{count, number}} rows?',
   unresolvedMessage:
     'Rows that need your attention won’t be imported. A missing trip counts as time in Canada, so your total could be too high.',
+  beforeStatusMessage_one:
+    '{{count, number}} row is too early to count and won’t be imported. Check that its year is right.',
+  beforeStatusMessage_other:
+    '{{count, number}} rows are too early to count and won’t be imported. Check that their years are right.',
   importAnyway: 'Import the rest',
   keepReviewing: 'Keep reviewing',
 };

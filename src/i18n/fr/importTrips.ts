@@ -43,7 +43,17 @@ export const importTrips = {
       'Les retours précèdent les départs. Mettez « Date de départ » au-dessus du jour où vous avez quitté le Canada et « Date de retour » au-dessus du jour de votre retour.',
     unclosedQuote:
       'La ligne {{rowNumber, number}} contient un guillemet (") non fermé. Retirez-le et réessayez.',
-    scrambledI94:
+    lineTooLong:
+      'La ligne {{rowNumber, number}} est trop longue pour un seul voyage. Mettez un voyage par ligne et gardez seulement les colonnes des voyages.',
+    unusedDateColumn:
+      'À la ligne {{rowNumber, number}}, la date sous « {{header}} » est en dehors du voyage. Gardez deux colonnes de dates : « Date de départ » pour le jour où vous avez quitté le Canada et « Date de retour » pour le jour de votre retour.',
+    travelLegs:
+      'Ceci ressemble à une liste de vols ou d’autres allers simples. Mettez chaque voyage complet sur une ligne, avec « Date de départ » au-dessus du jour où vous avez quitté le Canada et « Date de retour » au-dessus du jour de votre retour.',
+    staysInCanada:
+      'Ceci semble indiquer des séjours au Canada. Indiquez seulement vos voyages hors du Canada, sous les titres « Date de départ » et « Date de retour ».',
+    crossingLog:
+      'Chaque ligne contient un seul passage, et rien ne confirme qu’il s’agit d’un historique I-94. Si c’en est un, copiez tout le tableau avec ses titres. Si c’est votre propre registre, mettez un voyage par ligne : le jour où vous avez quitté le Canada, puis celui de votre retour.',
+    misalignedI94:
       'Dans cet historique I-94, les dates ne sont pas à côté de leur mention Arrival ou Departure. Copiez le tableau depuis le site plutôt que depuis un PDF.',
   },
   dateOrder: {
@@ -74,6 +84,10 @@ export const importTrips = {
     confirmTitle: 'Annuler cette importation?',
     confirmMessage_one: '{{count, number}} voyage sera supprimé, avec vos modifications.',
     confirmMessage_other: '{{count, number}} voyages seront supprimés, avec vos modifications.',
+    keptMessage_one:
+      '{{count, number}} voyage sera conservé, car vous y avez enregistré un passage.',
+    keptMessage_other:
+      '{{count, number}} voyages seront conservés, car vous y avez enregistré un passage.',
     undone: 'Importation annulée',
   },
 };
@@ -119,6 +133,7 @@ export const importReview = {
     duplicateRow: 'Cette ligne en répète une autre.',
     unreadableRow: 'Cette ligne n’a pas pu être lue comme un voyage.',
     unknownDate: '« {{value}} » n’a pas pu être lu comme une date.',
+    utcDate: '« {{value}} » est en temps universel (UTC). Au Canada, c’était peut-être la veille.',
     missingDeparture: 'Ce retour n’a pas de départ.',
     missingReturn: 'Ce départ n’a pas de retour.',
     returnBeforeDeparture: 'Le retour précède le départ.',
@@ -137,6 +152,10 @@ export const importReview = {
   unresolvedTitle_other: 'Omettre {{count, number}} lignes?',
   unresolvedMessage:
     'Les lignes à vérifier ne seront pas importées. Un voyage manquant compte comme du temps au Canada : votre total pourrait être trop élevé.',
+  beforeStatusMessage_one:
+    '{{count, number}} ligne est trop ancienne pour compter et ne sera pas importée. Vérifiez son année.',
+  beforeStatusMessage_other:
+    '{{count, number}} lignes sont trop anciennes pour compter et ne seront pas importées. Vérifiez leurs années.',
   importAnyway: 'Importer le reste',
   keepReviewing: 'Continuer à vérifier',
 };

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createProfile, createTrip } from '../../../tests/support/factories';
-import { advanceTime, renderApp } from '../../../tests/support/renderApp';
+import {
+  getSyncedTrips,
+  openImport,
+  pasteText,
+  TWO_TRIPS,
+} from '../../../tests/support/importSteps';
+import { renderApp } from '../../../tests/support/renderApp';
 import {
   chooseOption,
   expectEligibleDays,
@@ -9,29 +15,6 @@ import {
   openTab,
   pressButton,
 } from '../../../tests/support/steps';
-
-const TWO_TRIPS = 'Left,Returned\n2023-05-01,2023-05-05\n2023-06-01,2023-06-12';
-const UNPAIRED_I94 =
-  '1 2024-02-20 Arrival BLA\n2 2023-05-05 Departure SEA\n3 2023-05-01 Arrival BLA';
-
-async function openImport(options) {
-  const app = await renderApp(options);
-  await openTab('Trips');
-  await pressButton('Import trips');
-  return app;
-}
-
-async function pasteText(text, options) {
-  const app = await openImport(options);
-  app.services.clipboard.text = text;
-  await pressButton(/Paste what you copied/);
-  return app;
-}
-
-async function getSyncedTrips({ getServerRecords }) {
-  await advanceTime(5000);
-  return getServerRecords('trips');
-}
 
 test('the review shows the effect on the total and saves nothing', async () => {
   const app = await pasteText(TWO_TRIPS);
@@ -75,6 +58,29 @@ test('Undo after a restart removes only the imported trips', async () => {
   expect(await getSyncedTrips(app)).toMatchObject([{ id: trip.id }]);
 });
 
+test('Undo keeps an imported open trip whose return was tapped', async () => {
+  const app = await pasteText(`${TWO_TRIPS}\n2024-02-20,`);
+  await pressButton(/This departure has no return/);
+  fireEvent(screen.getByLabelText('I’m still on this trip'), 'valueChange', true);
+  await pressButton('Keep trip');
+  await pressButton('Import 3 trips');
+  await app.restart();
+  await pressButton(/Canada Return/);
+
+  await openTab('Trips');
+  await pressButton('Import trips');
+  await pressButton('Undo import');
+  expect(screen.getByText(/2 trips will be deleted.* 1 trip stays/)).toBeOnTheScreen();
+  await pressButton('Undo import');
+  expect(await getSyncedTrips(app)).toMatchObject([{ departureAt: '2024-02-20T12:00:00-05:00' }]);
+  expect(await app.getServerRecords('crossings')).toHaveLength(1);
+});
+
+test('a refusal names the column that causes it', async () => {
+  await pasteText('Departure,Arrival,Retrun\n2023-01-05,2023-01-06,2023-03-02');
+  expect(screen.getByText(/In row 2, the date under “Retrun”/)).toBeOnTheScreen();
+});
+
 test('a failed write is shown', async () => {
   const { services } = await pasteText(TWO_TRIPS);
   services.storage.shouldFailWrites = true;
@@ -107,63 +113,6 @@ test('a filter reaches a duplicate below thousands of new trips', async () => {
 test('an empty clipboard says what to do', async () => {
   await pasteText('');
   expect(screen.getByText(/There is no copied text/)).toBeOnTheScreen();
-});
-
-describe('a departure without a return', () => {
-  test('is left out only after a confirmation', async () => {
-    const app = await pasteText(UNPAIRED_I94);
-    await pressButton('Import 1 trip');
-    expect(screen.getByText('Leave out 1 row?')).toBeOnTheScreen();
-    await pressButton('Import the rest');
-    expect(await getSyncedTrips(app)).toMatchObject([{ returnAt: '2023-05-05T12:00:00-04:00' }]);
-  });
-
-  test('can be given its return', async () => {
-    await pasteText(UNPAIRED_I94);
-    await pressButton(/This departure has no return/);
-    await fillField('Return date', '2024-02-23');
-    await pressButton('Keep trip');
-    expect(screen.getByText('5 days fewer')).toBeOnTheScreen();
-  });
-
-  test('becomes an open trip when the user says so', async () => {
-    const app = await pasteText(UNPAIRED_I94);
-    await pressButton(/This departure has no return/);
-    fireEvent(screen.getByLabelText('I’m still on this trip'), 'valueChange', true);
-    await pressButton('Keep trip');
-    await pressButton('Import 2 trips');
-    expect(await getSyncedTrips(app)).toContainEqual(expect.objectContaining({ returnAt: null }));
-  });
-
-  test('can be skipped, and going back then asks first', async () => {
-    await pasteText(UNPAIRED_I94);
-    await pressButton(/This departure has no return/);
-    await pressButton('Skip row');
-    expect(screen.getByText('Skipped')).toBeOnTheScreen();
-    await pressButton('Back');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  });
-});
-
-test('an unknown destination and reason are replaced on request and kept in the note', async () => {
-  const app = await pasteText('Left,Returned,Where,Reason\n2023-05-01,2023-05-05,Detroit,Dentist');
-  await pressButton('Use “United States” instead');
-  await pressButton('Use “Other” instead');
-  await pressButton('Import 1 trip');
-  expect(await getSyncedTrips(app)).toMatchObject([
-    { destination: 'US', reason: 'OTHER', note: 'Detroit · Dentist' },
-  ]);
-});
-
-test('one choice gives a reason to the rows without one', async () => {
-  const app = await pasteText(TWO_TRIPS);
-  await pressButton(/Reason/);
-  await chooseOption('Transportation job');
-  await pressButton('Import 2 trips');
-  expect((await getSyncedTrips(app)).map(({ reason }) => reason)).toEqual([
-    'TRANSPORTATION_JOB',
-    'TRANSPORTATION_JOB',
-  ]);
 });
 
 test.each([

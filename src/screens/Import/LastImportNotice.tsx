@@ -4,23 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { useAppSelector } from '@/store/hooks';
-import { selectLastImportedTrips } from '@/store/import/importTrips';
+import { selectLastImportedTrips, selectUndoableTrips } from '@/store/import/importTrips';
 
 import { useUndoImport } from './useUndoImport';
 
 export function LastImportNotice() {
   const { t } = useTranslation();
   const undoImport = useUndoImport();
-  const count = useAppSelector(selectLastImportedTrips).length;
+  const importedCount = useAppSelector(selectLastImportedTrips).length;
+  const undoableCount = useAppSelector(selectUndoableTrips).length;
   const [isConfirming, setIsConfirming] = useState(false);
-  if (count === 0) return null;
+  if (undoableCount === 0) return null;
+
+  const confirmMessages = [t('importTrips.lastImport.confirmMessage', { count: undoableCount })];
+  if (undoableCount < importedCount) {
+    confirmMessages.push(
+      t('importTrips.lastImport.keptMessage', { count: importedCount - undoableCount }),
+    );
+  }
 
   return (
     <>
       <Notice
         tone="success"
         title={t('importTrips.lastImport.title')}
-        message={t('importTrips.lastImport.message', { count })}
+        message={t('importTrips.lastImport.message', { count: importedCount })}
         actions={[
           { label: t('importTrips.lastImport.undo'), onPress: () => setIsConfirming(true) },
         ]}
@@ -28,7 +36,7 @@ export function LastImportNotice() {
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('importTrips.lastImport.confirmTitle')}
-        message={t('importTrips.lastImport.confirmMessage', { count })}
+        message={confirmMessages.join(' ')}
         confirmLabel={t('importTrips.lastImport.undo')}
         isDestructive
         onConfirm={() => {

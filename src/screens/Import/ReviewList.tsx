@@ -23,14 +23,16 @@ interface ReviewListProps {
 export function ReviewList({ review, isI94, onPressRow }: ReviewListProps) {
   const { t } = useTranslation();
   const { sections, defaults } = review;
-  const [chosenStatus, setChosenStatus] = useState<ReviewedRow['status'] | null>(null);
+  const [selectedStatus, setSelectedStatus] = useState<ReviewedRow['status'] | null>(null);
   const hasFilter =
     sections.length > 1 && sections.some(({ rows }) => rows.length > LONG_SECTION_ROW_COUNT);
   // The chosen section disappears when its last row is fixed.
-  const chosenSection = hasFilter ? sections.find(({ key }) => key === chosenStatus) : undefined;
+  const selectedSection = hasFilter
+    ? sections.find(({ key }) => key === selectedStatus)
+    : undefined;
   const visibleSections = useMemo(
-    () => (chosenSection ? [chosenSection] : sections),
-    [chosenSection, sections],
+    () => (selectedSection ? [selectedSection] : sections),
+    [selectedSection, sections],
   );
 
   const filterOptions = sections.map(({ key, rows }) => ({
@@ -51,8 +53,8 @@ export function ReviewList({ review, isI94, onPressRow }: ReviewListProps) {
             <ChipGroup
               label={t('importReview.filter')}
               options={[{ value: null, label: t('importReview.allRows') }, ...filterOptions]}
-              value={chosenSection?.key ?? null}
-              onChange={setChosenStatus}
+              value={selectedSection?.key ?? null}
+              onChange={setSelectedStatus}
             />
           )}
         </View>

@@ -25,7 +25,7 @@ export function ReviewStep({ history, onSave, onBack }: ReviewStepProps) {
   const { t } = useTranslation();
   const { idGenerator } = useServices();
   const review = useImportReview(history.rows);
-  const { newRows, problemRows, defaults } = review;
+  const { newRows, problemRows, beforeStatusCount, defaults } = review;
   const [editedRow, setEditedRow] = useState<ReviewedRow | null>(null);
   const [dialog, setDialog] = useState<'DISCARD' | 'UNRESOLVED' | null>(null);
   usePreventRemove(true, () => (review.isEdited ? setDialog('DISCARD') : onBack()));
@@ -33,6 +33,12 @@ export function ReviewStep({ history, onSave, onBack }: ReviewStepProps) {
   const closeDialog = () => setDialog(null);
   const saveNewRows = () =>
     onSave(newRows.map((row) => createTripFromRow(row, idGenerator.createId(), defaults)));
+
+  const omittedCount = problemRows.length + beforeStatusCount;
+  const omissionMessages = [
+    problemRows.length > 0 && t('importReview.unresolvedMessage'),
+    beforeStatusCount > 0 && t('importReview.beforeStatusMessage', { count: beforeStatusCount }),
+  ].filter(Boolean);
 
   const footer = (
     <Button
@@ -42,7 +48,7 @@ export function ReviewStep({ history, onSave, onBack }: ReviewStepProps) {
           : t('importReview.nothingNew')
       }
       isDisabled={newRows.length === 0}
-      onPress={() => (problemRows.length > 0 ? setDialog('UNRESOLVED') : saveNewRows())}
+      onPress={() => (omittedCount > 0 ? setDialog('UNRESOLVED') : saveNewRows())}
     />
   );
 
@@ -66,8 +72,8 @@ export function ReviewStep({ history, onSave, onBack }: ReviewStepProps) {
       )}
       <ConfirmDialog
         isVisible={dialog === 'UNRESOLVED'}
-        title={t('importReview.unresolvedTitle', { count: problemRows.length })}
-        message={t('importReview.unresolvedMessage')}
+        title={t('importReview.unresolvedTitle', { count: omittedCount })}
+        message={omissionMessages.join('\n\n')}
         confirmLabel={t('importReview.importAnyway')}
         cancelLabel={t('importReview.keepReviewing')}
         onConfirm={saveNewRows}

@@ -22,7 +22,7 @@ export function ReviewSummary({ review, isI94 }: { review: ImportReview; isI94: 
   const { eligibleDays } = useAppSelector(selectPresenceEstimate);
   const { newRows, problemRows, eligibleDaysAfter, defaults, setDefaults, updateRows } = review;
 
-  const lostDays = eligibleDays - eligibleDaysAfter;
+  const eligibleDayDecrease = eligibleDays - eligibleDaysAfter;
   const unknownDestinationCount = problemRows.filter(({ row }) => row.unknownDestination).length;
   const unknownReasonCount = problemRows.filter(({ row }) => row.unknownReason).length;
   const needsDestination =
@@ -42,8 +42,8 @@ export function ReviewSummary({ review, isI94 }: { review: ImportReview; isI94: 
           label={t('importReview.totalAfter')}
           value={formatNumber(eligibleDaysAfter)}
           caption={
-            lostDays > 0
-              ? t('importReview.fewerDays', { count: lostDays })
+            eligibleDayDecrease > 0
+              ? t('importReview.fewerDays', { count: eligibleDayDecrease })
               : t('importReview.noChange')
           }
         />

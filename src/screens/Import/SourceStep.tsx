@@ -16,6 +16,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { LastImportNotice } from './LastImportNotice';
 import { SourceHelp } from './SourceHelp';
 import type { SourceError } from './useImportSteps';
+import { truncateText } from './useRowText';
 
 interface SourceStepProps {
   error: SourceError | undefined;
@@ -43,6 +44,7 @@ export function SourceStep(props: SourceStepProps) {
           title={t('importTrips.errorTitle')}
           message={t(`importTrips.errors.${error.code}`, {
             rowNumber: error.rowNumber,
+            header: truncateText(error.header ?? ''),
             maxMegabytes: MAX_MEGABYTES,
             maxRowCount: MAX_ROW_COUNT,
           })}

@@ -11,7 +11,7 @@ import { estimatePresence } from '@/domain/presence';
 import { DEFAULT_DESTINATION } from '@/domain/records/trip';
 import { useAppSelector } from '@/store/hooks';
 import { selectReviewContext } from '@/store/import/selectors';
-import { selectPresenceInput } from '@/store/presence/selectors';
+import { selectPresenceInput, selectRequiredProfile } from '@/store/presence/selectors';
 
 const STATUS_ORDER = ['problem', 'new', 'duplicate', 'beforeStatus', 'skipped', 'heading'] as const;
 
@@ -22,10 +22,12 @@ export function useImportReview(initialRows: ImportRow[]) {
   const context = useAppSelector(selectReviewContext);
   const presenceInput = useAppSelector(selectPresenceInput);
   const [rows, setRows] = useState(initialRows);
-  const [defaults, setDefaults] = useState<RowDefaults>({
+  const { defaultReason } = useAppSelector(selectRequiredProfile);
+  const [initialDefaults] = useState<RowDefaults>({
     destination: DEFAULT_DESTINATION,
-    reason: null,
+    reason: defaultReason,
   });
+  const [defaults, setDefaults] = useState(initialDefaults);
 
   const result = useMemo(() => {
     const reviewedRows = reviewImport(rows, context);
@@ -36,6 +38,7 @@ export function useImportReview(initialRows: ImportRow[]) {
     return {
       newRows,
       problemRows: filterRows('problem'),
+      beforeStatusCount: filterRows('beforeStatus').length,
       sections: STATUS_ORDER.map((key) => ({ key, rows: filterRows(key) })).filter(
         (section) => section.rows.length > 0,
       ),
@@ -47,7 +50,10 @@ export function useImportReview(initialRows: ImportRow[]) {
     ...result,
     defaults,
     setDefaults,
-    isEdited: rows !== initialRows,
+    isEdited:
+      rows !== initialRows ||
+      defaults.destination !== initialDefaults.destination ||
+      defaults.reason !== initialDefaults.reason,
     updateRows: (update: (row: ImportRow, index: number) => ImportRow) => setRows(rows.map(update)),
   };
 }

@@ -14,9 +14,8 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/store/hooks';
 import { importTrips } from '@/store/import/importTrips';
 
-export interface SourceError {
+export interface SourceError extends Omit<FileProblem, 'code'> {
   code: FileProblem['code'] | 'emptyClipboard' | 'readFailed';
-  rowNumber?: number;
 }
 
 type ImportStep =

@@ -25,14 +25,19 @@ export function importTrips(trips: Trip[]): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Also removes the crossing of a tap that closed an imported open trip. */
+/** A trip with a crossing holds a real tap, such as the return of an imported open trip. */
+export const selectUndoableTrips = createSelector(
+  [selectLastImportedTrips, selectCrossings],
+  (trips, crossings) => {
+    const tappedTripIds = new Set(crossings.map(({ tripId }) => tripId));
+    return trips.filter(({ id }) => !tappedTripIds.has(id));
+  },
+);
+
 export function undoLastImport(): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
-    const tripIds = new Set(selectLastImportedTrips(getState()).map(({ id }) => id));
-    const crossingIds = selectCrossings(getState())
-      .filter(({ tripId }) => tripIds.has(tripId))
-      .map(({ id }) => id);
+    const tripIds = selectUndoableTrips(getState()).map(({ id }) => id);
     dispatch(preferencesSlice.actions.preferencesChanged({ lastImportTripIds: [] }));
-    return dispatch(saveRecords({ remove: { trips: [...tripIds], crossings: crossingIds } }));
+    return dispatch(saveRecords({ remove: { trips: tripIds } }));
   };
 }
