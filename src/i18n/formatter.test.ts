@@ -8,8 +8,8 @@ test('an evening crossing keeps its own date', () => {
 });
 
 test.each([
-  ['2024-05-01T00:05:00+05:30', '12:05 a.m.'],
-  ['2024-05-01T12:00:00-07:00', '12:00 p.m.'],
+  ['2024-05-01T00:05:00+05:30', '12:05\u00a0a.m.'],
+  ['2024-05-01T12:00:00-07:00', '12:00\u00a0p.m.'],
 ])('%s is shown at %s', (dateTime, expectedText) => {
   expect(formatTime(dateTime)).toBe(expectedText);
 });

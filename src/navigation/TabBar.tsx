@@ -50,6 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               numberOfLines={1}
               adjustsFontSizeToFit
               allowFontScaling={false}
+              style={styles.label}
             >
               {t(`tabs.${name}`)}
             </AppText>
@@ -63,6 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: 6 },
+  label: { fontSize: 11 },
   indicator: {
     width: 56,
     height: 32,

@@ -62,7 +62,7 @@ export const tripEditor = {
   crossings: 'Passages enregistrés',
   countExplanation:
     'Le jour du départ et celui du retour comptent tous deux comme des jours au Canada.',
-  saveAndAdd: 'Enregistrer et ajouter',
+  saveAndAdd: 'Voyage suivant',
   saved: 'Voyage enregistré : {{dates}}',
   deleteTrip: 'Supprimer le voyage',
   deleteTitle: 'Supprimer ce voyage?',

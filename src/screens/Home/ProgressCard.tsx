@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { GradientBackground } from '@/components/GradientBackground';
@@ -9,14 +9,12 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { ScalePressable } from '@/components/ScalePressable';
 import { REQUIRED_DAYS } from '@/domain/presence';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectPresenceEstimate } from '@/store/presence/selectors';
 import { selectToday } from '@/store/todaySlice';
 import { selectOpenTrip } from '@/store/trips/selectors';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '@/theme';
-
-/** Below this window height, a smaller ring keeps the whole card above the crossing button. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 const RING_SIZES = {
   compact: { size: 148, countVariant: 'displayMedium', longCountVariant: 'displaySmall' },
@@ -48,7 +46,7 @@ export function ProgressCard() {
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
   const { eligibleDays, progress } = useAppSelector(selectPresenceEstimate);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortScreen();
   const { size, countVariant, longCountVariant } = RING_SIZES[isCompact ? 'compact' : 'regular'];
   const requiredDays = REQUIRED_DAYS;
 

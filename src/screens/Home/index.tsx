@@ -2,6 +2,7 @@ import { OverlapNotice } from '@/components/OverlapNotice';
 import { Screen } from '@/components/Screen';
 import { WaitNotice } from '@/components/WaitNotice';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 import { CrossingButton } from './CrossingButton';
 import { EstimateTiles } from './EstimateTiles';
@@ -13,8 +14,10 @@ import { RecentTravel } from './RecentTravel';
 import { StorageNotices } from './StorageNotices';
 
 export function HomeScreen() {
-  // At large text sizes, only the button is pinned, which leaves room for the count.
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
+  // With little space, only the button is pinned, which leaves room for the count.
+  const isLinkPinned = !isLargeText && !isShortScreen;
 
   return (
     <Screen
@@ -22,7 +25,7 @@ export function HomeScreen() {
       footer={
         <>
           <CrossingButton />
-          {!isLargeText && <GuidanceLink />}
+          {isLinkPinned && <GuidanceLink />}
         </>
       }
     >
@@ -33,7 +36,7 @@ export function HomeScreen() {
       <EstimateTiles />
       <WaitNotice />
       <RecentTravel />
-      {isLargeText && <GuidanceLink />}
+      {!isLinkPinned && <GuidanceLink />}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 
 import { bindField } from '@/components/bindField';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { DateField } from '@/components/DateField';
 import { DestinationRow } from '@/components/DestinationRow';
 import { DiscardDialog } from '@/components/DiscardDialog';
@@ -20,7 +20,6 @@ import { MAX_NOTE_LENGTH } from '@/domain/records/trip';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppSelector } from '@/store/hooks';
 import { selectReviewContext } from '@/store/import/selectors';
-import { spacing } from '@/theme';
 
 import { truncateText, useRowText } from './useRowText';
 
@@ -60,20 +59,16 @@ export function RowEditor({ reviewedRow, defaults, onChange, onClose }: RowEdito
 
   const title = t('importReview.row', { rowNumber: row.rowNumber });
   const footer = (
-    <View style={styles.buttons}>
-      <Button
-        variant="tonal"
-        label={t('importReview.skip')}
-        onPress={() => onChange({ ...row, isSkipped: true })}
-        style={styles.button}
-      />
-      <Button
-        label={t('importReview.keep')}
-        isDisabled={isNoteTooLong}
-        onPress={() => void submitForm()}
-        style={styles.button}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        { label: t('importReview.skip'), onPress: () => onChange({ ...row, isSkipped: true }) },
+        {
+          label: t('importReview.keep'),
+          isDisabled: isNoteTooLong,
+          onPress: () => void submitForm(),
+        },
+      ]}
+    />
   );
 
   return (
@@ -139,8 +134,3 @@ export function RowEditor({ reviewedRow, defaults, onChange, onClose }: RowEdito
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
-});

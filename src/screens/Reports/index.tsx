@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { bindField } from '@/components/bindField';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { DateField } from '@/components/DateField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { spacing } from '@/theme';
 
 import { PastReports } from './PastReports';
 import { ReportSummary } from './ReportSummary';
@@ -40,21 +39,12 @@ export function ReportsScreen() {
   }
 
   const footer = (
-    <View style={styles.buttons}>
-      <Button
-        {...bindAction('print')}
-        variant="tonal"
-        icon="printer-outline"
-        label={t('reports.print')}
-        style={styles.button}
-      />
-      <Button
-        {...bindAction('share')}
-        icon="share-variant-outline"
-        label={t('documents.share')}
-        style={styles.button}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        { ...bindAction('print'), icon: 'printer-outline', label: t('reports.print') },
+        { ...bindAction('share'), icon: 'share-variant-outline', label: t('documents.share') },
+      ]}
+    />
   );
 
   return (
@@ -91,8 +81,3 @@ export function ReportsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { bindField } from '@/components/bindField';
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { CrossingRow } from '@/components/CrossingRow';
 import { DeleteTripDialog } from '@/components/DeleteTripDialog';
 import { DestinationRow } from '@/components/DestinationRow';
@@ -20,7 +20,6 @@ import type { PlannedTrip } from '@/domain/records/plannedTrip';
 import { MAX_NOTE_LENGTH } from '@/domain/records/trip';
 import type { TripWithCrossings } from '@/domain/trips/tripForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { spacing } from '@/theme';
 
 import { DatesSummary } from './DatesSummary';
 import { TripEndFields } from './TripEndFields';
@@ -67,25 +66,14 @@ export function TripForm({ original, plan }: TripFormProps) {
     />
   );
 
-  const footer = (
-    <View style={styles.buttons}>
-      {!original && (
-        <Button
-          variant="tonal"
-          label={t('tripEditor.saveAndAdd')}
-          isDisabled={form.isSubmitting}
-          onPress={() => void saveAndAddAnother()}
-          style={styles.button}
-        />
-      )}
-      <Button
-        label={t('common.save')}
-        isDisabled={form.isSubmitting}
-        onPress={() => void saveAndClose()}
-        style={styles.button}
-      />
-    </View>
-  );
+  const isDisabled = form.isSubmitting;
+  const saveButton = { label: t('common.save'), isDisabled, onPress: () => void saveAndClose() };
+  const addButton = {
+    label: t('tripEditor.saveAndAdd'),
+    isDisabled,
+    onPress: () => void saveAndAddAnother(),
+  };
+  const footer = <ButtonRow buttons={original ? [saveButton] : [addButton, saveButton]} />;
 
   return (
     <Screen header={header} footer={footer}>
@@ -143,8 +131,3 @@ export function TripForm({ original, plan }: TripFormProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
-});

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Logo } from '@/components/Logo';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { LIMITED_FONT_SCALE, spacing } from '@/theme';
-
-/** Below this window height, a smaller logo and title keep the sign-in button on screen. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 export function Hero() {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortScreen();
   return (
     <View style={[styles.hero, isCompact && styles.compactHero]}>
       <Logo size={isCompact ? 48 : 96} />
