@@ -181,9 +181,9 @@ service cloud.firestore {
         || (collectionName == 'reports' && isReport(data)));
     }
 
-    // Versions. The order is that of `supersedes` in src/store/records/versions.ts.
+    // Versions. The order is that of `hasPrecedence` in src/store/records/versions.ts.
 
-    function supersedes(data, current) {
+    function hasPrecedence(data, current) {
       return data.deleted == current.deleted ? data.updatedAt > current.updatedAt : data.deleted;
     }
 
@@ -197,7 +197,8 @@ service cloud.firestore {
         && data.updatedAt is int
         && data.deleted is bool
         && data.syncedAt == request.time
-        && (resource == null || supersedes(data, resource.data) || isRepeated(data, resource.data));
+        && (resource == null || hasPrecedence(data, resource.data)
+          || isRepeated(data, resource.data));
     }
 
     // Paths. No record can be deleted outright: its tombstone keeps it from being written again.

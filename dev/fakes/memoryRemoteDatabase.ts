@@ -7,7 +7,7 @@ import type {
   RemoteWrite,
   WriteResult,
 } from '@/services/remoteDatabase';
-import { supersedes } from '@/store/records/versions';
+import { hasPrecedence } from '@/store/records/versions';
 import { parseRemoteRecord } from '@/store/sync/parseRemoteRecord';
 
 /** UNRESPONSIVE holds writes and pages until the mode changes. FAILING ends them with an error. */
@@ -48,7 +48,7 @@ class MemoryServer {
     const parsed = parseRemoteRecord(collectionName, { id: record.id, data: { ...record } });
     if (this.deletedUserIds.has(userId) || !parsed || !haveSameFields(parsed, record)) return false;
     const current = this.getCollection(userId, collectionName).get(record.id)?.record;
-    return !current || supersedes(record, current) || haveSameFields(record, current);
+    return !current || hasPrecedence(record, current) || haveSameFields(record, current);
   }
 
   readPage({ userId, collectionName, cursor, pageSize }: PageQuery): ServerDocument[] {
@@ -71,9 +71,9 @@ function compareCursors(left: PullCursor, right: PullCursor): number {
 }
 
 function haveSameFields(left: object, right: object): boolean {
-  const serialize = (record: object) =>
+  const serializeRecord = (record: object) =>
     JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)));
-  return serialize(left) === serialize(right);
+  return serializeRecord(left) === serializeRecord(right);
 }
 
 export interface MemoryRemoteDatabase extends RemoteDatabase {
@@ -106,15 +106,15 @@ export function createMemoryRemoteDatabase(server = new MemoryServer()): MemoryR
 
     write: (userId, writes) =>
       new Promise((resolve) => {
-        const apply = () => resolve(applyWrites(userId, writes));
-        if (mode === 'UNRESPONSIVE') heldWrites.push(apply);
-        else apply();
+        const settleWrite = () => resolve(applyWrites(userId, writes));
+        if (mode === 'UNRESPONSIVE') heldWrites.push(settleWrite);
+        else settleWrite();
       }),
 
     watchPage(pageQuery, observer) {
       let delivered: Set<ServerDocument> | undefined;
 
-      function update(): void {
+      function deliverPage(): void {
         if (!watchUpdates.has(scheduleUpdate) || mode === 'UNRESPONSIVE') return;
         if (mode === 'FAILING') {
           unwatch();
@@ -129,7 +129,7 @@ export function createMemoryRemoteDatabase(server = new MemoryServer()): MemoryR
       }
 
       function scheduleUpdate(): void {
-        void Promise.resolve().then(update);
+        void Promise.resolve().then(deliverPage);
       }
 
       function unwatch(): void {

@@ -61,8 +61,9 @@ export async function startEmulatorSuite(cliArguments: string[] = []): Promise<E
     void exited.then(() => resolve(false));
   });
 
-  const interrupt = () => child.killed || child.kill('SIGINT');
-  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, interrupt);
+  const sendInterruptSignal = () => child.killed || child.kill('SIGINT');
+  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit'])
+    process.on(event, sendInterruptSignal);
 
   if (!(await isReady)) {
     exitWithMessage(`The emulators stopped before they were ready. See ${EMULATOR_LOG_PATH}.`);
@@ -70,7 +71,7 @@ export async function startEmulatorSuite(cliArguments: string[] = []): Promise<E
   return {
     exited,
     async stop() {
-      interrupt();
+      sendInterruptSignal();
       await exited;
     },
   };

@@ -23,10 +23,10 @@ let store;
 
 const createFirestoreStore = () => new FirestoreDocumentStore(project.connectAsUser(userId), files);
 const hashFile = (uri) => createHash('sha256').update(files.contents.get(uri)).digest('hex');
-const download = (options) =>
+const downloadFile = (options) =>
   store.get(remotePath, TARGET_URI, { signal, onProgress: () => {}, ...options });
 
-function upload(sizeBytes, uploadSignal = signal) {
+function uploadFile(sizeBytes, uploadSignal = signal) {
   files.appendBytes(SOURCE_URI, randomBytes(sizeBytes));
   return store.put(userId, 'document', SOURCE_URI, uploadSignal);
 }
@@ -48,50 +48,50 @@ describe.each([
   test.each([1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1, MAX_DOCUMENT_BYTES])(
     'a file of %i bytes reaches a second client byte for byte',
     async (sizeBytes) => {
-      expect(await upload(sizeBytes)).toBe(remotePath);
+      expect(await uploadFile(sizeBytes)).toBe(remotePath);
       store = createStore();
 
-      expect(await download()).toBe(true);
+      expect(await downloadFile()).toBe(true);
       expect(hashFile(TARGET_URI)).toBe(hashFile(SOURCE_URI));
     },
     LARGE_FILE_TIMEOUT_MS,
   );
 
   test('a download reports its progress up to the size of the file', async () => {
-    await upload(2 * CHUNK_SIZE_BYTES - 10);
+    await uploadFile(2 * CHUNK_SIZE_BYTES - 10);
     const onProgress = jest.fn();
 
-    await download({ onProgress });
+    await downloadFile({ onProgress });
 
     expect(onProgress.mock.calls).toEqual([[expect.any(Number)], [2 * CHUNK_SIZE_BYTES - 10]]);
   });
 
   test('a repeated upload leaves the file unchanged', async () => {
-    await upload(100);
+    await uploadFile(100);
     await store.put(userId, 'document', SOURCE_URI, signal);
 
-    await download();
+    await downloadFile();
     expect(hashFile(TARGET_URI)).toBe(hashFile(SOURCE_URI));
   });
 
   test('an aborted upload rejects and stores no file', async () => {
-    await expect(upload(100, AbortSignal.abort())).rejects.toThrow('aborted');
+    await expect(uploadFile(100, AbortSignal.abort())).rejects.toThrow('aborted');
 
-    expect(await download()).toBe(false);
+    expect(await downloadFile()).toBe(false);
   });
 
   test('an aborted download rejects', async () => {
-    await upload(100);
+    await uploadFile(100);
 
-    await expect(download({ signal: AbortSignal.abort() })).rejects.toThrow('aborted');
+    await expect(downloadFile({ signal: AbortSignal.abort() })).rejects.toThrow('aborted');
   });
 
   test('a removed file cannot be downloaded', async () => {
-    await upload(CHUNK_SIZE_BYTES + 1);
+    await uploadFile(CHUNK_SIZE_BYTES + 1);
 
     await store.remove(remotePath);
 
-    expect(await download()).toBe(false);
+    expect(await downloadFile()).toBe(false);
   });
 
   test('removing an unknown file succeeds', async () => {
@@ -110,19 +110,19 @@ describe('a Firestore upload that is interrupted after 2 of 4 chunks', () => {
         return readBytes.mock.calls.length === 2;
       },
     };
-    await expect(upload(3.5 * CHUNK_SIZE_BYTES, interruptingSignal)).rejects.toThrow('aborted');
+    await expect(uploadFile(3.5 * CHUNK_SIZE_BYTES, interruptingSignal)).rejects.toThrow('aborted');
     readBytes.mockClear();
   });
 
   test('is not downloaded as a whole file', async () => {
-    expect(await download()).toBe(false);
+    expect(await downloadFile()).toBe(false);
   });
 
   test('continues at the third chunk after a restart', async () => {
     await createFirestoreStore().put(userId, 'document', SOURCE_URI, signal);
 
     expect(readBytes.mock.calls.map(([, offset]) => offset / CHUNK_SIZE_BYTES)).toEqual([2, 3]);
-    await download();
+    await downloadFile();
     expect(hashFile(TARGET_URI)).toBe(hashFile(SOURCE_URI));
   });
 
@@ -136,9 +136,9 @@ describe('a Firestore upload that is interrupted after 2 of 4 chunks', () => {
 
 test('another user can neither download nor remove a file', async () => {
   store = createFirestoreStore();
-  await upload(100);
+  await uploadFile(100);
   store = new FirestoreDocumentStore(project.connectAsUser('another-user'), files);
 
-  await expect(download()).rejects.toThrow();
+  await expect(downloadFile()).rejects.toThrow();
   await expect(store.remove(remotePath)).rejects.toMatchObject({ code: 'permission-denied' });
 });

@@ -123,7 +123,7 @@ test("a pull of another user's records fails", async () => {
 const emulatorBackend = {
   faults: ['DISCONNECTED', 'REPLIES_LOST'],
   async connect(previousDatabase) {
-    if (previousDatabase) await project.disconnect(previousDatabase.firestore);
+    if (previousDatabase) await project.disconnectClient(previousDatabase.firestore);
     return connectDatabase();
   },
   async setFault(database, fault) {

@@ -29,7 +29,7 @@ export function setUpRulesProject() {
     return firestore;
   }
 
-  async function disconnect({ app }) {
+  async function disconnectClient({ app }) {
     if (apps.delete(app)) await deleteApp(app);
   }
 
@@ -43,14 +43,14 @@ export function setUpRulesProject() {
     });
     await environment.cleanup();
   });
-  afterEach(() => Promise.all([...apps].map((app) => disconnect({ app }))));
+  afterEach(() => Promise.all([...apps].map((app) => disconnectClient({ app }))));
 
   return {
     connectAsUser: (userId) => connectWithToken({ sub: userId }),
     connectSignedOut: () => connectWithToken(undefined),
     /** The emulator applies no rules to this token. */
     connectAsServer: () => connectWithToken('owner'),
-    disconnect,
+    disconnectClient,
   };
 }
 

@@ -28,7 +28,7 @@ export function listVersions(phone, collectionName) {
  */
 export async function simulateTwoPhones({ seed, stepCount, userId, backend }) {
   const random = createRandom(seed * 7919);
-  const pick = (items) => items[Math.floor(random() * items.length)];
+  const getRandomItem = (items) => items[Math.floor(random() * items.length)];
   const saves = [];
   const phones = [];
 
@@ -39,7 +39,7 @@ export async function simulateTwoPhones({ seed, stepCount, userId, backend }) {
     phones.push(phone);
   }
 
-  async function save(phone, changes, idByCollection) {
+  async function saveChanges(phone, changes, idByCollection) {
     const saving = phone.save(changes);
     const entries = Object.entries(idByCollection).map(([collectionName, id]) => ({
       collectionName,
@@ -49,28 +49,33 @@ export async function simulateTwoPhones({ seed, stepCount, userId, backend }) {
     saves.push(...entries.map((entry) => ({ ...entry, isConfirmed })));
   }
 
-  function tap(phone, step) {
+  function recordCrossing(phone, step) {
     const trip = createTrip({ id: `trip-${step}` });
     const crossing = createCrossing({ id: `crossing-${step}`, tripId: trip.id });
     const upsert = { trips: [trip], crossings: [crossing] };
-    return save(phone, { upsert }, { trips: trip.id, crossings: crossing.id });
+    return saveChanges(phone, { upsert }, { trips: trip.id, crossings: crossing.id });
   }
 
   /** Both phones draw from the same few ids, so their edits conflict. */
   function editTrip(phone, step) {
-    const id = pick(['shared-1', 'shared-2', 'shared-3', 'shared-4']);
+    const id = getRandomItem(['shared-1', 'shared-2', 'shared-3', 'shared-4']);
     const trip =
       phone.select((state) => selectRecordById(state, 'trips', id)) ?? createTrip({ id });
-    return save(phone, { upsert: { trips: [{ ...trip, note: `step ${step}` }] } }, { trips: id });
+    return saveChanges(
+      phone,
+      { upsert: { trips: [{ ...trip, note: `step ${step}` }] } },
+      { trips: id },
+    );
   }
 
   async function deleteRecord(phone) {
-    const collectionName = pick(COLLECTIONS);
-    const id = pick(phone.getRecords(collectionName))?.id;
-    if (id) await save(phone, { remove: { [collectionName]: [id] } }, { [collectionName]: id });
+    const collectionName = getRandomItem(COLLECTIONS);
+    const id = getRandomItem(phone.getRecords(collectionName))?.id;
+    if (id)
+      await saveChanges(phone, { remove: { [collectionName]: [id] } }, { [collectionName]: id });
   }
 
-  async function restart(phone) {
+  async function restartProcess(phone) {
     phone.session.stopSync();
     const remoteDatabase = await backend.connect(phone.remoteDatabase);
     const restarted = await restartPhone(phone, { remoteDatabase });
@@ -79,21 +84,23 @@ export async function simulateTwoPhones({ seed, stepCount, userId, backend }) {
   }
 
   const events = [
-    tap,
+    recordCrossing,
     editTrip,
     editTrip,
     editTrip,
     deleteRecord,
-    restart,
+    restartProcess,
     (phone) => phone.network.setOnline(random() < 0.6),
-    (phone) => backend.setFault(phone.remoteDatabase, pick([null, null, ...backend.faults])),
-    (phone) => phone.clock.setNow(new Date(START_MS + pick(CLOCK_SKEWS_MS))),
+    (phone) =>
+      backend.setFault(phone.remoteDatabase, getRandomItem([null, null, ...backend.faults])),
+    (phone) => phone.clock.setNow(new Date(START_MS + getRandomItem(CLOCK_SKEWS_MS))),
     (phone) => (phone.storage.shouldFailWrites = random() < 0.3),
     (phone) => phone.dispatch(requestSync()),
     () => backend.passTime(random),
     () => backend.passTime(random),
   ];
-  for (let step = 0; step < stepCount; step++) await pick(events)(pick(phones), step);
+  for (let step = 0; step < stepCount; step++)
+    await getRandomItem(events)(getRandomItem(phones), step);
 
   for (const phone of phones) {
     phone.storage.shouldFailWrites = false;

@@ -7,7 +7,7 @@ import {
   type PrintableHtml,
 } from '../documents/printableHtml';
 import { REQUIRED_DAYS } from '../presence';
-import { paginate } from './paginate';
+import { splitIntoPages } from './splitIntoPages';
 import { createProfileTable, createSumTable } from './presenceTables';
 import type { ReportData } from './reportData';
 import { DISCLAIMER_HEIGHT, REPORT_CSS, SUMMARY_HEIGHT } from './reportStyle';
@@ -46,7 +46,7 @@ function layOutDisclaimer(t: TFunction): Block {
 
 export function createReportHtml(report: ReportData, options: ReportHtmlOptions): PrintableHtml {
   const { t, language, ownerName } = options;
-  const pages = paginate(
+  const pages = splitIntoPages(
     [
       layOutSummary(report, t),
       createProfileTable(report, t),

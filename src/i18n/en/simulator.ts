@@ -79,7 +79,7 @@ export const applicationDate = {
   tripStartDate: 'Leaving on',
   limitedTitle_one: 'Up to {{count, number}} day absent',
   limitedTitle_other: 'Up to {{count, number}} days absent',
-  noSpareDayTitle: 'One night away at most',
+  noSurplusDayTitle: 'One night away at most',
   limitedMessage:
     'Leave on {{startDate}} and be back by {{returnDate}} to still have {{requiredDays, number}} days.',
   overlappingDays_one: 'That includes {{count, number}} day that you already plan to be away.',

@@ -82,7 +82,7 @@ export const applicationDate = {
   tripStartDate: 'Départ le',
   limitedTitle_one: 'Jusqu’à {{count, number}} jour d’absence',
   limitedTitle_other: 'Jusqu’à {{count, number}} jours d’absence',
-  noSpareDayTitle: 'Une nuit à l’étranger au plus',
+  noSurplusDayTitle: 'Une nuit à l’étranger au plus',
   limitedMessage:
     'Partez le {{startDate}} et rentrez au plus tard le {{returnDate}} pour garder {{requiredDays, number}} jours.',
   overlappingDays_one: 'Cela comprend {{count, number}} jour d’absence déjà prévu.',

@@ -30,15 +30,15 @@ export function LongestTripNotice({ trip }: { trip: LongestTrip }) {
     trip.overlappingDays > 0 &&
       t('applicationDate.overlappingDays', { count: trip.overlappingDays }),
   ];
-  const hasSpareDays = trip.daysAbsent > 0;
+  const hasSurplusDays = trip.daysAbsent > 0;
   return (
     <Notice
-      tone={hasSpareDays ? 'success' : 'warning'}
+      tone={hasSurplusDays ? 'success' : 'warning'}
       icon="airplane"
       title={
-        hasSpareDays
+        hasSurplusDays
           ? t('applicationDate.limitedTitle', { count: trip.daysAbsent })
-          : t('applicationDate.noSpareDayTitle')
+          : t('applicationDate.noSurplusDayTitle')
       }
       message={sentences.filter(Boolean).join(' ')}
     />

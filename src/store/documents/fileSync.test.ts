@@ -45,7 +45,7 @@ async function setOnline(phone, isOnline) {
   await advanceTime();
 }
 
-function download(phone, id) {
+function downloadPdf(phone, id) {
   const { signal } = new AbortController();
   return phone.dispatch(downloadDocument(id, { signal, onProgress: () => {} }));
 }
@@ -135,7 +135,7 @@ describe('a rename on a phone that has not seen the finished upload', () => {
     await first.session.close();
     await setOnline(second, true);
 
-    expect(await download(second, id)).toBe('DOWNLOADED');
+    expect(await downloadPdf(second, id)).toBe('DOWNLOADED');
     await advanceTime();
     expect(getDocument(second).remotePath).toBe(getRemotePath(USER_ID, id));
   });
@@ -144,7 +144,7 @@ describe('a rename on a phone that has not seen the finished upload', () => {
 describe('deletion', () => {
   test('removes the remote file and the PDF on every phone', async () => {
     const id = await addDocument();
-    await download(second, id);
+    await downloadPdf(second, id);
 
     await deleteDocument(second, id);
 

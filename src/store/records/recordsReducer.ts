@@ -10,7 +10,7 @@ import {
 import { pushSettled, recordsPulled, recordsSaved } from './actions';
 import { updateRecords } from './recordList';
 import type { RecordsState, StoredRecord } from './types';
-import { createLiveVersion, supersedes } from './versions';
+import { createLiveVersion, hasPrecedence } from './versions';
 
 const initialState = Object.fromEntries(
   COLLECTION_NAMES.map((name): [CollectionName, StoredRecord[]] => [name, []]),
@@ -97,7 +97,7 @@ function mergeRemoteRecord(
   remote: VersionedRecord,
   local: StoredRecord | undefined,
 ): StoredRecord | undefined {
-  if (local && supersedes(local, remote)) return undefined;
-  if (local?.syncState === 'SYNCED' && !supersedes(remote, local)) return undefined;
+  if (local && hasPrecedence(local, remote)) return undefined;
+  if (local?.syncState === 'SYNCED' && !hasPrecedence(remote, local)) return undefined;
   return { ...remote, syncState: 'SYNCED' };
 }

@@ -7,11 +7,11 @@ import {
 type Version = Pick<VersionedRecord, 'updatedAt' | 'deleted'>;
 
 /**
- * A tombstone supersedes any edit; otherwise the later `updatedAt` does. On a tie neither
- * supersedes the other, and the version that the server already holds stays. `firestore.rules`
- * applies the same order.
+ * True if `version` wins a conflict with `other`. A tombstone wins over any edit; otherwise the
+ * later `updatedAt` wins. On a tie neither has precedence, and the version that the server already
+ * holds stays. `firestore.rules` applies the same order.
  */
-export function supersedes(version: Version, other: Version): boolean {
+export function hasPrecedence(version: Version, other: Version): boolean {
   return version.deleted === other.deleted ? version.updatedAt > other.updatedAt : version.deleted;
 }
 

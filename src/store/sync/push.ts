@@ -33,7 +33,7 @@ export function startPush({ store, services, userId }: SyncContext): SyncTask {
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const filterUnsynced = (writes: RemoteWrite[]) =>
+  const filterUnsyncedWrites = (writes: RemoteWrite[]) =>
     writes.filter((write) => isStillUnsynced(store.getState().records, write));
 
   /** A batch that timed out can still commit. The server accepts the same version twice. */
@@ -56,7 +56,7 @@ export function startPush({ store, services, userId }: SyncContext): SyncTask {
     let refusalCount = 0;
 
     while (batches.length > 0 && refusalCount < MAX_ROUND_REFUSAL_COUNT && !isStopped) {
-      const batch = filterUnsynced(batches.shift() ?? []);
+      const batch = filterUnsyncedWrites(batches.shift() ?? []);
       if (batch.length === 0) continue;
       const result = await writeBatch(batch);
       if (isStopped || result === 'FAILED') return;
@@ -91,7 +91,7 @@ export function startPush({ store, services, userId }: SyncContext): SyncTask {
       await pushWrites(writes);
       if (isStopped) return;
 
-      const failedWrites = filterUnsynced(writes);
+      const failedWrites = filterUnsyncedWrites(writes);
       failedRoundCount = failedWrites.length > 0 ? failedRoundCount + 1 : 0;
       if (failedRoundCount > 0) timer = setTimeout(requestRound, getBackoffMs(failedRoundCount));
       countFailures(failedWrites);

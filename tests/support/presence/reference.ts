@@ -6,12 +6,12 @@ const INDEX_BY_DATE = new Map(ALL_DATES.map((date, index) => [date, index]));
 
 function listAllDates(firstYear, lastYear) {
   const dates = [];
-  const pad = (value) => String(value).padStart(2, '0');
+  const formatTwoDigits = (value) => String(value).padStart(2, '0');
   for (let year = firstYear; year <= lastYear; year++) {
     const monthLengths = [31, year % 4 === 0 ? 29 : 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
     monthLengths.forEach((monthLength, monthIndex) => {
       for (let day = 1; day <= monthLength; day++) {
-        dates.push(`${year}-${pad(monthIndex + 1)}-${pad(day)}`);
+        dates.push(`${year}-${formatTwoDigits(monthIndex + 1)}-${formatTwoDigits(day)}`);
       }
     });
   }

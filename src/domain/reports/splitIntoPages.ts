@@ -5,7 +5,7 @@ import { layOutRow, layOutTableStart, type Block, type Table } from './tableLayo
  * Returns the HTML of each page. The WebView of iOS neither repeats a table's header nor keeps a
  * row on one page, so each page gets its own table with the rows that fit.
  */
-export function paginate(
+export function splitIntoPages(
   parts: (Block | Table)[],
   getContinuedHeading: (heading: string) => string,
 ): string[] {
