@@ -80,8 +80,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'import-too-early',
     async steps(page) {
-      await pasteText(page, `${SPREADSHEET}\n2013-03-01,2013-06-01`);
-      await pressButton(page, 'Import 2 trips');
+      await pasteText(page, '2025-05-02,2025-05-06\n2025-07-22,\n2013-03-01,2013-06-01');
+      await pressButton(page, 'Import 1 trip');
     },
   },
   { name: 'import-saved', steps: importOneTrip },

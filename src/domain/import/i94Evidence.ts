@@ -3,9 +3,11 @@ import type { I94Record } from './scanI94';
 import { SAMPLE_ROW_COUNT } from './splitTable';
 import type { ImportRow } from './types';
 
-const I94_HEADING_PATTERN = /\bi-?94\b|\bcbp\b|\brow\W+date\W+type\b/i;
+/** The site's name, or its column headers in any order. */
+const I94_HEADING_PATTERN =
+  /\bi-?94\b|\bcbp\b|\brow(\W+(date|type|location)){2}|\b((date|type|location)\W+){2}row\b|\b(date|type|location)\W+row\W+(date|type|location)\b/i;
 const RETURN_PATTERN = /^(return(ed)?|back|retour)\b/;
-const CANADA_SIDE_PATTERN = /^(from|in|to|du|au) canada\b/;
+const CANADA_SIDE_PATTERN = /\b(from|in|to|du|au) canada\b/;
 /** A CBP port code. Canadian airport codes start with Y. */
 const PORT_CODE_PATTERN = /^(?!usa|can|y)[a-z\d]{3}$|^unavailable$/;
 const CANADIAN_AIRPORT_PATTERN = /^y[a-z]{2}$/;

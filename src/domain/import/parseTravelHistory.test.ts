@@ -49,6 +49,9 @@ describe('an I-94 history', () => {
       'spaces between cells': text.replaceAll('\t', ' '),
       'one cell on each line': text.replaceAll('\t', '\n'),
       'all rows on one line': text.replace(/\s+/g, ' '),
+      'the columns reversed': text.replace(/.+/g, (line) =>
+        line.split('\t').toReversed().join('\t'),
+      ),
       'no row numbers': text.replace(/^\w+\t/gm, ''),
       'quoted CSV cells': text.replace(/[^\t\n]+/g, '"$&"').replaceAll('\t', ','),
       'month-first dates': text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$2/$3/$1'),

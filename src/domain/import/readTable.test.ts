@@ -71,13 +71,16 @@ describe('a row above the data', () => {
     });
   });
 
-  test.each(['Trips 2019–2024', 'US trips', 'Exported on 2025-01-10', 'Went,Came,Country'])(
-    '%j is a heading',
-    (line) => {
-      const history = parseTravelHistory(`${line}\n${DATES},Mexico`);
-      expect(history).toMatchObject({ trips: [TRIP], problems: [] });
-    },
-  );
+  test.each([
+    'Trips 2019–2024',
+    'US trips',
+    'sep=,',
+    'Exported on 2025-01-10',
+    'Went,Came,Country',
+  ])('%j is a heading', (line) => {
+    const history = parseTravelHistory(`${line}\n${DATES},Mexico`);
+    expect(history).toMatchObject({ trips: [TRIP], problems: [] });
+  });
 });
 
 test('applies the chosen date order', () => {

@@ -4,6 +4,7 @@ import { createEmptyRow } from './importRow';
 import type { ImportRow, WrittenDate } from './types';
 
 const TYPE_PATTERN = /\b(?:arrival|departure|arriv[eé]e|d[eé]part)\b/gi;
+const ROW_NUMBER_PATTERN = /(?:^|\s)(\d{1,5})[\s,;|.]{1,3}$/;
 
 /** Stands for a date in a line, so that its digits are not read as a row number. */
 const DATE_PLACEHOLDER = '\0';
@@ -16,7 +17,7 @@ export interface I94Record {
   date: WrittenDate;
   /** An arrival in the US, which is a departure from Canada. */
   isArrival: boolean;
-  /** The normalized text after the type. Empty if there is none. */
+  /** The normalized text of the record's other cells. Empty if there is none. */
   location: string;
 }
 
@@ -62,12 +63,11 @@ function joinCellLines(lines: Line[]): Line[] {
   return joinedLines;
 }
 
-/** `segment` follows a date. In a line of several records it ends with the next row number. */
-function readLocation(segment: string, hasNextRecord: boolean): string {
-  const location = normalizeForSearch(segment.split(TYPE_PATTERN).at(-1) ?? '')
-    .replace(/[^a-z\d]+/g, ' ')
+/** Returns the words of `text` without the type, and without a number too short for a port code. */
+function normalizeLocation(text: string): string {
+  return normalizeForSearch(text.replace(TYPE_PATTERN, ' '))
+    .replace(/(?:\b\d{1,2}\b|[^a-z\d])+/g, ' ')
     .trim();
-  return hasNextRecord ? location.replace(/ \d+$/, '') : location;
 }
 
 /** Returns no record unless each date of `line` has a type. A PDF copy can be one long line. */
@@ -80,7 +80,12 @@ function readRecords({ lineNumber, text, dates, types }: Line): I94Record[] {
   if (!isOneRecord && !isTypeAfterEachDate()) return [];
 
   return dates.map((date, index) => {
-    const numberText = /(?:^|\s)(\d{1,5})[\s,;|.]{1,3}$/.exec(segments[index] ?? '')?.[1];
+    const [textBefore = '', textAfter = ''] = segments.slice(index, index + 2);
+    const numberText = ROW_NUMBER_PATTERN.exec(textBefore)?.[1];
+    // In a line of several records, the text after a date ends with the next row number.
+    const locationText = isOneRecord
+      ? `${textBefore.replace(ROW_NUMBER_PATTERN, '')} ${textAfter}`
+      : textAfter.replace(/(\w \w{1,20}) \d+ $/, '$1');
     const type = types[index] ?? '';
     return {
       listNumber: numberText === undefined ? undefined : Number(numberText),
@@ -88,7 +93,7 @@ function readRecords({ lineNumber, text, dates, types }: Line): I94Record[] {
       sourceText: isOneRecord ? text : `${date.text} ${type}`,
       date,
       isArrival: /^a/i.test(type),
-      location: readLocation(segments[index + 1] ?? '', index < dates.length - 1),
+      location: normalizeLocation(locationText),
     };
   });
 }

@@ -17,6 +17,8 @@ function hasDestination({ cells, sourceText }: TableRow): boolean {
 
 /** False if `row`, which precedes the table's data, could describe a trip. */
 export function isTitleRow(row: TableRow): boolean {
+  // Excel's delimiter hint, which starts like "September".
+  if (row.sourceText.startsWith('sep=')) return true;
   const dateCount = findDateTexts(row.sourceText).length + countPartialDates(row.sourceText);
   // Two dates can be a trip or a report period, so the user decides.
   if (dateCount >= 2) return false;
