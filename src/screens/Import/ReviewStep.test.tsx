@@ -64,11 +64,11 @@ test('one choice gives a reason to the rows without one', async () => {
   ]);
 });
 
-test('rows without a reason start from the profile’s default reason', async () => {
+test('rows without a reason do not take the profile’s default reason', async () => {
   const profile = createProfile({ defaultReason: 'BUSINESS' });
   const app = await pasteText(TWO_TRIPS, { records: { profile: [profile] } });
   await pressButton('Import 2 trips');
-  expect(await getSyncedTrips(app)).toMatchObject([{ reason: 'BUSINESS' }, { reason: 'BUSINESS' }]);
+  expect(await getSyncedTrips(app)).toMatchObject([{ reason: null }, { reason: null }]);
 });
 
 test('going back after a change of the default reason asks first', async () => {

@@ -11,23 +11,21 @@ import { estimatePresence } from '@/domain/presence';
 import { DEFAULT_DESTINATION } from '@/domain/records/trip';
 import { useAppSelector } from '@/store/hooks';
 import { selectReviewContext } from '@/store/import/selectors';
-import { selectPresenceInput, selectRequiredProfile } from '@/store/presence/selectors';
+import { selectPresenceInput } from '@/store/presence/selectors';
 
 const STATUS_ORDER = ['problem', 'new', 'duplicate', 'beforeStatus', 'skipped', 'heading'] as const;
 
 export type ImportReview = ReturnType<typeof useImportReview>;
 
 /** Holds the user's corrections, and checks the rows again whenever they or the stored trips change. */
+/** The profile's default reason is for taps. Here it would alter an exported trip that has none. */
+const INITIAL_DEFAULTS: RowDefaults = { destination: DEFAULT_DESTINATION, reason: null };
+
 export function useImportReview(initialRows: ImportRow[]) {
   const context = useAppSelector(selectReviewContext);
   const presenceInput = useAppSelector(selectPresenceInput);
   const [rows, setRows] = useState(initialRows);
-  const { defaultReason } = useAppSelector(selectRequiredProfile);
-  const [initialDefaults] = useState<RowDefaults>({
-    destination: DEFAULT_DESTINATION,
-    reason: defaultReason,
-  });
-  const [defaults, setDefaults] = useState(initialDefaults);
+  const [defaults, setDefaults] = useState(INITIAL_DEFAULTS);
 
   const result = useMemo(() => {
     const reviewedRows = reviewImport(rows, context);
@@ -52,8 +50,8 @@ export function useImportReview(initialRows: ImportRow[]) {
     setDefaults,
     isEdited:
       rows !== initialRows ||
-      defaults.destination !== initialDefaults.destination ||
-      defaults.reason !== initialDefaults.reason,
+      defaults.destination !== INITIAL_DEFAULTS.destination ||
+      defaults.reason !== INITIAL_DEFAULTS.reason,
     updateRows: (update: (row: ImportRow, index: number) => ImportRow) => setRows(rows.map(update)),
   };
 }
