@@ -17,10 +17,10 @@ const STATUS_ORDER = ['problem', 'new', 'duplicate', 'beforeStatus', 'skipped', 
 
 export type ImportReview = ReturnType<typeof useImportReview>;
 
-/** Holds the user's corrections, and checks the rows again whenever they or the stored trips change. */
 /** The profile's default reason is for taps. Here it would alter an exported trip that has none. */
 const INITIAL_DEFAULTS: RowDefaults = { destination: DEFAULT_DESTINATION, reason: null };
 
+/** Holds the user's corrections, and checks the rows again whenever they or the stored trips change. */
 export function useImportReview(initialRows: ImportRow[]) {
   const context = useAppSelector(selectReviewContext);
   const presenceInput = useAppSelector(selectPresenceInput);
