@@ -12,7 +12,7 @@ import {
   sumPresenceInRange,
   type RangeSum,
 } from '../presence';
-import type { Crossing, CrossingDirection } from '../records/crossing';
+import { DIRECTIONS, type Crossing, type CrossingDirection } from '../records/crossing';
 import type { Profile } from '../records/profile';
 import type { Trip } from '../records/trip';
 import { getEndDate } from '../trips/tripOrder';
@@ -66,19 +66,23 @@ function touchesRange(trip: Trip, range: DateRange): boolean {
 }
 
 function listCrossings(trips: Trip[], taps: readonly Crossing[], range: DateRange) {
-  const tapsByTripEnd = new Map(taps.map((tap) => [tap.direction + tap.tripId, tap]));
-  return trips.flatMap((trip, absenceIndex) => {
-    const ends: [CrossingDirection, DateTime | null][] = [
-      ['EXIT_CANADA', trip.departureAt],
-      ['ENTER_CANADA', trip.returnAt],
-    ];
-    return ends.flatMap(([direction, occurredAt]): ReportCrossing[] => {
-      if (occurredAt === null || !isInRange(occurredAt, range)) return [];
-      const tap = tapsByTripEnd.get(direction + trip.id);
+  const tapsByTripId = {
+    EXIT_CANADA: new Map<string, Crossing>(),
+    ENTER_CANADA: new Map<string, Crossing>(),
+  };
+  for (const tap of taps) tapsByTripId[tap.direction].set(tap.tripId, tap);
+
+  const crossings: ReportCrossing[] = [];
+  trips.forEach((trip, absenceIndex) => {
+    for (const direction of DIRECTIONS) {
+      const occurredAt = direction === 'EXIT_CANADA' ? trip.departureAt : trip.returnAt;
+      if (occurredAt === null || !isInRange(occurredAt, range)) continue;
+      const tap = tapsByTripId[direction].get(trip.id);
       const isTimeKnown = tap !== undefined || getLocalTime(occurredAt) !== UNKNOWN_TIME;
-      return [{ absenceIndex, direction, occurredAt, isTimeKnown, tap }];
-    });
+      crossings.push({ absenceIndex, direction, occurredAt, isTimeKnown, tap });
+    }
   });
+  return crossings;
 }
 
 export function createReportData(input: ReportInput, range: DateRange): ReportData {

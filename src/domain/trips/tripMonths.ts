@@ -13,10 +13,9 @@ export function groupTripsByMonth<Item extends TripDates>(
 ): TripMonth<Item>[] {
   const months: TripMonth<Item>[] = [];
   for (const trip of [...sortedTrips].reverse()) {
-    const firstDate = `${trip.departureAt.slice(0, 7)}-01`;
     const currentMonth = months.at(-1);
-    if (currentMonth?.firstDate === firstDate) currentMonth.trips.push(trip);
-    else months.push({ firstDate, trips: [trip] });
+    if (currentMonth && trip.departureAt >= currentMonth.firstDate) currentMonth.trips.push(trip);
+    else months.push({ firstDate: `${trip.departureAt.slice(0, 7)}-01`, trips: [trip] });
   }
   return months;
 }

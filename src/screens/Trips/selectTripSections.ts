@@ -8,14 +8,12 @@ import { selectSortedTrips } from '@/store/trips/selectors';
 /** Only the newest trip lists its crossings. Those of older trips are in the trip's editor. */
 export const selectTripSections = createSelector(
   [selectSortedTrips, selectCrossings],
-  (sortedTrips, crossings) => {
-    const newestTrip = sortedTrips.at(-1);
-    return groupTripsByMonth(sortedTrips).map(({ firstDate, trips }) => ({
-      key: firstDate,
-      trips,
-      rows: trips.flatMap((trip) =>
-        trip === newestTrip ? [trip, ...findTripCrossings(trip, crossings)] : trip,
-      ),
-    }));
-  },
+  (sortedTrips, crossings) =>
+    groupTripsByMonth(sortedTrips).map(({ firstDate, trips }, monthIndex) => {
+      const newestTrip = monthIndex === 0 ? trips[0] : undefined;
+      const rows = newestTrip
+        ? [newestTrip, ...findTripCrossings(newestTrip, crossings), ...trips.slice(1)]
+        : trips;
+      return { key: firstDate, trips, rows };
+    }),
 );
