@@ -227,6 +227,13 @@ service cloud.firestore {
             || isLiveRecord(collectionName, request.resource.data));
       }
 
+      // Every batch of records also writes this document, so batches commit in `syncedAt` order.
+      match /sync/lastBatch {
+        allow create, update: if canWrite(userId)
+          && request.resource.data == { 'syncedAt': request.time }
+          && (resource == null || request.time > resource.data.syncedAt);
+      }
+
       match /documents/{id}/chunks/{index} {
         // An upload can reach the server before its record does.
         function isParentDeleted() {

@@ -8,15 +8,14 @@ import {
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
   serverTimestamp,
   startAfter,
   Timestamp,
   where,
-  writeBatch,
   type DocumentSnapshot,
   type Firestore,
   type FirestoreError,
-  type SnapshotMetadata,
 } from 'firebase/firestore';
 
 import type { CollectionName, VersionedRecord } from '@/domain/records/collections';
@@ -66,7 +65,7 @@ export interface RemoteWrite {
 export type WriteResult = 'WRITTEN' | 'REFUSED' | 'FAILED';
 
 export interface RemoteDatabase {
-  /** Writes all records or none. Never rejects, and stays pending while there is no connection. */
+  /** Writes all records or none. Never rejects, and can stay pending on a weak connection. */
   write(userId: string, writes: RemoteWrite[]): Promise<WriteResult>;
   /**
    * Delivers a page as the server holds it, asynchronously, and again after each change to it.
@@ -79,20 +78,17 @@ export interface RemoteDatabase {
 
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 
-/** Without this option, a cached snapshot that the server confirms raises no second event. */
+/**
+ * A cached snapshot can be incomplete and is skipped. Without this option, the server's
+ * confirmation of it would raise no second event.
+ */
 const WATCH_OPTIONS = { includeMetadataChanges: true };
 
 export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
   return {
     async write(userId, writes) {
       try {
-        const batch = writeBatch(firestore);
-        for (const { collectionName, record } of writes) {
-          const path = collectionName === 'user' ? [] : [collectionName, record.id];
-          const reference = doc(firestore, 'users', userId, ...path);
-          batch.set(reference, { ...record, syncedAt: serverTimestamp() });
-        }
-        await batch.commit();
+        await commitRecords(firestore, userId, writes);
         return 'WRITTEN';
       } catch (error) {
         return REFUSAL_CODES.includes((error as FirestoreError).code) ? 'REFUSED' : 'FAILED';
@@ -112,9 +108,25 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
   };
 }
 
-/** A cached snapshot can be incomplete, and a pending write hides the server's version. */
-function isServerState(metadata: SnapshotMetadata): boolean {
-  return !metadata.fromCache && !metadata.hasPendingWrites;
+/**
+ * A transaction goes straight to the server. `writeBatch` would first apply the records to the
+ * SDK's local view, where they hide the server's versions from a watch whose cursor moves on.
+ */
+function commitRecords(firestore: Firestore, userId: string, writes: RemoteWrite[]): Promise<void> {
+  const syncedAt = serverTimestamp();
+  return runTransaction(
+    firestore,
+    async (transaction) => {
+      for (const { collectionName, record } of writes) {
+        const path = collectionName === 'user' ? [] : [collectionName, record.id];
+        transaction.set(doc(firestore, 'users', userId, ...path), { ...record, syncedAt });
+      }
+      // A server timestamp precedes its commit, so two phones could commit out of `syncedAt`
+      // order and a cursor would skip a record. The rules refuse such a batch here.
+      transaction.set(doc(firestore, 'users', userId, 'sync', 'lastBatch'), { syncedAt });
+    },
+    { maxAttempts: 1 },
+  );
 }
 
 function toRemoteDocument(snapshot: DocumentSnapshot): RemoteDocument {
@@ -130,7 +142,7 @@ function toCursor(snapshot: DocumentSnapshot): PullCursor {
 function watchUserDocument(firestore: Firestore, userId: string, observer: PageObserver) {
   return onSnapshot(doc(firestore, 'users', userId), WATCH_OPTIONS, {
     next(snapshot) {
-      if (!isServerState(snapshot.metadata)) return;
+      if (snapshot.metadata.fromCache) return;
       const documents = snapshot.exists() ? [toRemoteDocument(snapshot)] : [];
       observer.onPage({ documents, cursor: null, hasMore: false });
     },
@@ -154,7 +166,7 @@ function watchCollectionPage(firestore: Firestore, pageQuery: PageQuery, observe
   return onSnapshot(page, WATCH_OPTIONS, {
     next(snapshot) {
       for (const change of snapshot.docChanges()) undeliveredIds.add(change.doc.id);
-      if (!isServerState(snapshot.metadata)) return;
+      if (snapshot.metadata.fromCache) return;
 
       const { docs } = snapshot;
       const documents = docs.filter(({ id }) => undeliveredIds.has(id)).map(toRemoteDocument);

@@ -10,8 +10,9 @@ import { createAccountWrites } from '../../dev/seed/createAccountWrites';
 import { closeEmulatorServices, createEmulatorServices } from '../support/createEmulatorServices';
 import { createProfile } from '../support/factories';
 import { closePhones, openPhone, openSyncingPhone } from '../support/phone';
+import { EMULATOR_TIMEOUT_MS } from '../support/waitUntil';
 
-const WAIT_OPTIONS = { timeout: 30_000 };
+const WAIT_OPTIONS = { timeout: EMULATOR_TIMEOUT_MS };
 
 afterAll(async () => {
   await closePhones();

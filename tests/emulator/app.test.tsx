@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { createAccountWrites } from '../../dev/seed/createAccountWrites';
 import { closeEmulatorServices, createEmulatorServices } from '../support/createEmulatorServices';
 import { createProfile, createTrip } from '../support/factories';
+import { EMULATOR_TIMEOUT_MS } from '../support/waitUntil';
 
 afterAll(closeEmulatorServices);
 
@@ -19,5 +20,7 @@ test('a new phone opens Home with the records that the server holds', async () =
 
   render(<App services={services} />);
 
-  expect(await screen.findByText('Canada Return', {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Canada Return', {}, { timeout: EMULATOR_TIMEOUT_MS }),
+  ).toBeOnTheScreen();
 });

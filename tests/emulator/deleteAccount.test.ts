@@ -1,6 +1,7 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
+import { createSampleRecords, createVersion } from '../support/sampleRecords';
 import {
   adminAuth,
   adminFirestore,
@@ -76,12 +77,7 @@ test('a second phone with a valid token cannot re-create data', async () => {
   const secondClient = startClient();
   await secondClient.auth.signIn(credentials);
   const user = {
-    id: uid,
-    email: credentials.email,
-    displayName: '',
-    createdAt: '2024-03-01T09:00:00-05:00',
-    updatedAt: 1,
-    deleted: false,
+    ...createVersion(createSampleRecords(uid).user),
     syncedAt: serverTimestamp(),
   };
   const writeUser = () => setDoc(doc(secondClient.firebase.firestore, 'users', uid), user);

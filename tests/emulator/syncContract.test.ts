@@ -56,6 +56,20 @@ describe.each([
 
   const getIds = (page) => page.documents.map(({ id }) => id);
 
+  test("a stale write in flight does not hide the server's version from a watch", async () => {
+    const { pages, unwatch } = watchPages();
+    const otherPhone = backend.connect(userId);
+    await writeRecords('trips', [createVersion(editedTrip, 2000)], otherPhone);
+    await waitUntil(() => expect(pages.flatMap(getIds)).toEqual([trip.id]));
+    const { cursor } = pages.at(-1);
+    const pageCount = pages.length;
+
+    await writeRecords('trips', [createVersion(trip, 1000)]);
+    unwatch();
+
+    for (const page of pages.slice(pageCount - 1)) expect(page.cursor).toEqual(cursor);
+  });
+
   test.each(Object.keys(createSampleRecords()))('reads back %s', async (collectionName) => {
     const record = createVersion(createSampleRecords(userId)[collectionName]);
 

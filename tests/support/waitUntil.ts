@@ -1,9 +1,10 @@
-const TIMEOUT_MS = 30_000;
+/** Exceeds the Firestore SDK's longest reconnection backoff, which is 90 seconds. */
+export const EMULATOR_TIMEOUT_MS = 150_000;
 const POLL_INTERVAL_MS = 20;
 
 /** Repeats `assertion` in real time until it stops throwing. */
 export async function waitUntil(assertion) {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = Date.now() + EMULATOR_TIMEOUT_MS;
   for (;;) {
     try {
       return assertion();
