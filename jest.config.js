@@ -52,7 +52,6 @@ const reactNativeProject = {
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
-    '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

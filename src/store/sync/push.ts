@@ -37,7 +37,7 @@ export function startPush({ store, services, userId }: SyncContext): SyncTask {
     writes.filter((write) => isStillUnsynced(store.getState().records, write));
 
   /** A batch that timed out can still commit. The server accepts the same version twice. */
-  async function writeBatch(batch: RemoteWrite[]): Promise<WriteResult> {
+  async function sendBatch(batch: RemoteWrite[]): Promise<WriteResult> {
     const timeout = new Promise<WriteResult>((resolve) => {
       timer = setTimeout(() => resolve('FAILED'), REQUEST_TIMEOUT_MS);
     });
@@ -58,7 +58,7 @@ export function startPush({ store, services, userId }: SyncContext): SyncTask {
     while (batches.length > 0 && refusalCount < MAX_ROUND_REFUSAL_COUNT && !isStopped) {
       const batch = filterUnsyncedWrites(batches.shift() ?? []);
       if (batch.length === 0) continue;
-      const result = await writeBatch(batch);
+      const result = await sendBatch(batch);
       if (isStopped || result === 'FAILED') return;
 
       if (result === 'WRITTEN') {
