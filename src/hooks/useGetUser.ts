@@ -1,4 +1,3 @@
-import { toDateTime } from '@/domain/dates';
 import { DEFAULT_USER_SETTINGS, MAX_DISPLAY_NAME_LENGTH, type User } from '@/domain/records/user';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/records/selectors';
@@ -18,6 +17,6 @@ export function useGetUser(): () => User {
       id,
       email,
       displayName: displayName.slice(0, MAX_DISPLAY_NAME_LENGTH),
-      createdAt: toDateTime(clock.now()),
+      createdAt: clock.getLocalNow(),
     };
 }

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { toDateTime } from '@/domain/dates';
 import { getQuestion, getQuestions } from '@/domain/practice/questionBank';
 import { createSession } from '@/domain/practice/session';
 import type { PracticeSession } from '@/domain/records/practiceSession';
@@ -11,7 +12,7 @@ const questions = getQuestions('en');
 
 /** Returns a RANDOM20 session of January `day` whose first `correct` answers are correct. */
 function createScenarioSession(day: number, correct: number, answered = 20): PracticeSession {
-  const now = new Date(Date.UTC(2027, 0, day, 23, 5 * day));
+  const now = toDateTime(new Date(Date.UTC(2027, 0, day, 23, 5 * day)));
   const session = createSession({ id: `session-${day}`, mode: 'RANDOM20', questions, now });
   const chosenIndexes = session.questionIds.slice(0, answered).map((id, index) => {
     const { correctIndex, options } = getQuestion(questions, id);

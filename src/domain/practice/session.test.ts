@@ -2,7 +2,7 @@ import { createPracticeSession, QUESTIONS } from '../../../tests/support/practic
 import { practiceSessionSchema } from '../records/practiceSession';
 import { addAnswer, createSession, getOptionOrder } from './session';
 
-const now = new Date('2024-03-01T09:41:00-05:00');
+const now = '2024-03-01T09:41:00-05:00';
 const createIds = (count) => Array.from({ length: count }, (_, index) => `session-${index}`);
 const drawQuestionIds = (id, mode) =>
   createSession({ id, mode, questions: QUESTIONS, now }).questionIds;
@@ -48,5 +48,5 @@ test('only the last answer finishes a session', () => {
   const afterLastAnswer = addAnswer(afterFirstAnswer, 0, now);
 
   expect(afterFirstAnswer.finishedAt).toBeNull();
-  expect(new Date(afterLastAnswer.finishedAt)).toEqual(now);
+  expect(afterLastAnswer.finishedAt).toBe(now);
 });

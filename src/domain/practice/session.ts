@@ -1,4 +1,4 @@
-import { toDateTime } from '../dates';
+import type { DateTime } from '../dates';
 import type { PracticeSession } from '../records/practiceSession';
 import type { Question } from './questionBank';
 import { shuffleItems } from './shuffle';
@@ -13,7 +13,7 @@ interface SessionOptions {
   mode: PracticeMode;
   /** The questions to draw from. */
   questions: Question[];
-  now: Date;
+  now: DateTime;
 }
 
 export function createSession({ id, mode, questions, now }: SessionOptions): PracticeSession {
@@ -23,7 +23,7 @@ export function createSession({ id, mode, questions, now }: SessionOptions): Pra
     mode,
     questionIds: mode === 'RANDOM20' ? shuffledIds.slice(0, RANDOM_QUESTION_COUNT) : shuffledIds,
     chosenIndexes: [],
-    startedAt: toDateTime(now),
+    startedAt: now,
     finishedAt: null,
   };
 }
@@ -38,15 +38,15 @@ export function isComplete({ chosenIndexes, questionIds }: PracticeSession): boo
   return chosenIndexes.length >= questionIds.length;
 }
 
-export function finishSession(session: PracticeSession, now: Date): PracticeSession {
-  return { ...session, finishedAt: toDateTime(now) };
+export function finishSession(session: PracticeSession, now: DateTime): PracticeSession {
+  return { ...session, finishedAt: now };
 }
 
 /** Answers the first unanswered question. The last answer finishes the session. */
 export function addAnswer(
   session: PracticeSession,
   chosenIndex: number,
-  now: Date,
+  now: DateTime,
 ): PracticeSession {
   const updatedSession = { ...session, chosenIndexes: [...session.chosenIndexes, chosenIndex] };
   return isComplete(updatedSession) ? finishSession(updatedSession, now) : updatedSession;

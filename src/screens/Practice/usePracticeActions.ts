@@ -20,7 +20,7 @@ export function usePracticeActions() {
 
   /** Also finishes the unfinished sessions, so that `startedAt` orders all answers. */
   function startSession(mode: PracticeMode, questions: Question[]) {
-    const now = clock.now();
+    const now = clock.getLocalNow();
     const session = createSession({ id: idGenerator.createId(), mode, questions, now });
     const finishedSessions = unfinishedSessions.map((previous) => finishSession(previous, now));
     void saveRecords({ upsert: { sessions: [...finishedSessions, session] } });
@@ -28,7 +28,7 @@ export function usePracticeActions() {
   }
 
   function finishSessionEarly(session: PracticeSession) {
-    void saveRecords({ upsert: { sessions: [finishSession(session, clock.now())] } });
+    void saveRecords({ upsert: { sessions: [finishSession(session, clock.getLocalNow())] } });
     openSession(session);
   }
 

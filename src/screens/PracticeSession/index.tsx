@@ -48,7 +48,9 @@ export function PracticeSessionScreen({ route }: RootScreenProps<'PracticeSessio
       questionId={questionId}
       onChoose={(optionIndex) => {
         setIsShowingFeedback(true);
-        void saveRecords({ upsert: { sessions: [addAnswer(session, optionIndex, clock.now())] } });
+        void saveRecords({
+          upsert: { sessions: [addAnswer(session, optionIndex, clock.getLocalNow())] },
+        });
       }}
       onNext={() => setIsShowingFeedback(false)}
     />
