@@ -1,10 +1,9 @@
-import { addDays, toDayNumber, type DateTime, type LocalDate } from '@/domain/dates';
+import { addDays, MS_PER_MINUTE, toDayNumber, type DateTime, type LocalDate } from '@/domain/dates';
 import type { Crossing, CrossingDirection } from '@/domain/records/crossing';
 import { PROFILE_ID, type Profile } from '@/domain/records/profile';
 import { DEFAULT_DESTINATION, type Trip } from '@/domain/records/trip';
 
 const MINUTES_PER_DAY = 1440;
-const MS_PER_MINUTE = 60_000;
 const HISTORY_DAYS = 1825;
 const PR_DAYS = 1000;
 const MAX_TRIP_MINUTES = 14 * MINUTES_PER_DAY;

@@ -72,7 +72,7 @@ export interface RemoteDatabase {
    * Returns a function that ends the watch.
    */
   watchPage(pageQuery: PageQuery, observer: PageObserver): () => void;
-  /** Connects now, without waiting for the SDK's own backoff of up to a minute. */
+  /** Connects now, without waiting for the SDK's own backoff of up to 90 seconds. */
   reconnect(): void;
 }
 

@@ -2,12 +2,9 @@ import type { Page } from 'playwright-core';
 
 import { TEST_ACCOUNTS, TEST_PASSWORD } from '../../seed/testAccounts';
 import type { Scenario } from '../scenario';
+import { pressButton } from '../steps';
 
 const SIGNED_OUT = { isSignedOut: true };
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function failAuthRequests(page: Page) {
   return page.evaluate(() => void (window.fakeServices.auth.failure = 'network'));
